@@ -1,0 +1,1 @@
+throw new Error(`Unknown command: ${process.argv[2]}`);

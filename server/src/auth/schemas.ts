@@ -1,0 +1,5 @@
+import { z } from 'zod';
+
+export const credentialsSchema = z
+  .object({ token: z.string(), userId: z.uuid() })
+  .meta({ id: 'Credentials' });

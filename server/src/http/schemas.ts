@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+/** PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate. */
+export function isStorableText(text: string): boolean {
+  return !text.includes('\0') && text.isWellFormed();
+}
+
+function hasSupportedYear(isoText: string): boolean {
+  return isoText >= '1900' && isoText < '3000';
+}
+
+const YEAR_MESSAGE = 'Expected a year from 1900 to 2999';
+
+/** The base of every free-text input that reaches the database. */
+export const textSchema = z
+  .string()
+  .refine(isStorableText, 'Contains a NUL character or an unpaired surrogate');
+
+export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_MESSAGE);
+
+export const instantSchema = z.iso.datetime().max(30).refine(hasSupportedYear, YEAR_MESSAGE);
+
+export const countSchema = z.int().min(0);
+
+export const cardIdSchema = textSchema.min(1).max(200);
+
+export const languageSchema = z.enum(['en', 'ko']).meta({ id: 'Language' });
+
+export type Language = z.infer<typeof languageSchema>;

@@ -1,0 +1,90 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from '../auth/tables.js';
+import type { ReviewLog } from './logSchemas.js';
+
+export const reviewLogs = pgTable(
+  'review_logs',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    id: uuid().notNull(),
+    sequence: bigint({ mode: 'number' }).notNull(),
+    at: timestamp({ withTimezone: true }).notNull(),
+    localDate: date().notNull(),
+    msTaken: integer().notNull(),
+    localHour: smallint().notNull(),
+    grade: smallint().notNull(),
+    hintsUsed: smallint().notNull(),
+    correct: boolean(),
+    isVoided: boolean().notNull(),
+    isMarkedWeak: boolean().notNull(),
+    mode: text().$type<ReviewLog['mode']>().notNull(),
+    cardId: text().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('review_logs_sequence_index').on(table.userId, table.sequence),
+    // Includes `mode` so that a ranking counts weekly reviews from the index alone.
+    index('review_logs_date_index')
+      .on(table.userId, table.localDate, table.mode)
+      .where(sql`NOT is_voided`),
+  ],
+);
+
+export const records = pgTable(
+  'records',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    kind: text().notNull(),
+    key: text().notNull(),
+    /** SQL NULL is the tombstone. */
+    value: jsonb(),
+    updatedAt: timestamp({ withTimezone: true }).notNull(),
+    sequence: bigint({ mode: 'number' }).notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.kind, table.key] }),
+    index('records_sequence_index').on(table.userId, table.sequence),
+  ],
+);
+
+/** A read model for rankings and plans. The app computes it and never downloads it. */
+export const cardStates = pgTable(
+  'card_states',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    cardId: text().notNull(),
+    ef: doublePrecision().notNull(),
+    reps: integer().notNull(),
+    intervalDays: integer().notNull(),
+    dueAt: date(),
+    lapses: integer().notNull(),
+    isWeak: boolean().notNull(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.cardId] })],
+);
+
+/** One row for each time that an operator raised the epoch. */
+export const syncEpochs = pgTable('sync_epochs', {
+  epoch: bigint({ mode: 'number' }).primaryKey(),
+});
