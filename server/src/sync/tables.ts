@@ -6,7 +6,6 @@ import {
   doublePrecision,
   index,
   integer,
-  jsonb,
   pgTable,
   primaryKey,
   smallint,
@@ -55,8 +54,8 @@ export const records = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     kind: text().notNull(),
     key: text().notNull(),
-    /** SQL NULL is the tombstone. */
-    value: jsonb(),
+    /** Text, because jsonb refuses some valid JSON, such as an escaped NUL character. */
+    valueJson: text().notNull(),
     updatedAt: timestamp({ withTimezone: true }).notNull(),
     sequence: bigint({ mode: 'number' }).notNull(),
   },
@@ -65,6 +64,8 @@ export const records = pgTable(
     index('records_sequence_index').on(table.userId, table.sequence),
   ],
 );
+
+export const isMastered = sql`interval_days >= 21`;
 
 /** A read model for rankings and plans. The app computes it and never downloads it. */
 export const cardStates = pgTable(
@@ -81,7 +82,10 @@ export const cardStates = pgTable(
     lapses: integer().notNull(),
     isWeak: boolean().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.cardId] })],
+  table => [
+    primaryKey({ columns: [table.userId, table.cardId] }),
+    index('card_states_mastered_index').on(table.userId, table.cardId).where(isMastered),
+  ],
 );
 
 /** One row for each time that an operator raised the epoch. */
