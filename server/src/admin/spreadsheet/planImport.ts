@@ -1,0 +1,103 @@
+import { createHash } from 'node:crypto';
+import type { CatalogItem } from '../../catalog/items.js';
+import { LANGUAGES } from '../../catalog/schemas.js';
+import type { FieldError } from '../items/fieldErrors.js';
+import { compareFields, flattenItem } from '../items/fields.js';
+import type { ItemFields } from '../items/fields.js';
+import { parseItem } from '../items/parseItem.js';
+import type { Spreadsheet } from './readSpreadsheet.js';
+
+const MAX_SHOWN_VALUE_LENGTH = 80;
+
+export interface ItemChange {
+  before: CatalogItem | null;
+  after: CatalogItem;
+}
+
+export interface CellError extends FieldError {
+  location: string;
+  value: string;
+}
+
+export interface ImportPlan extends Omit<Spreadsheet, 'rows'> {
+  changes: (ItemChange & { location: string })[];
+  errors: CellError[];
+  unchangedCount: number;
+}
+
+function getItemKey(fields: ItemFields): string {
+  return [fields.type === 'theory' ? 'theory' : 'card', fields.id].join();
+}
+
+function getPromptKeys(fields: ItemFields): string[] {
+  return LANGUAGES.map(language => fields[`prompt_${language}`])
+    .filter(Boolean)
+    .map(prompt => [fields.theory_id, fields.type, prompt].join());
+}
+
+/** Derived from the prompt, so that a second import of the row finds the same card. */
+function resolveCardId(fields: ItemFields, cardIdByPrompt: Map<string, string>): string {
+  const promptKeys = getPromptKeys(fields);
+  const suffix = createHash('sha256').update(promptKeys.join()).digest('hex').slice(0, 10);
+  return (
+    promptKeys.map(key => cardIdByPrompt.get(key)).find(Boolean) ??
+    [fields.theory_id, fields.type, suffix].join('-')
+  );
+}
+
+/** Compares a spreadsheet with the catalog as editors see it, drafts included. */
+export function planImport(
+  { rows, ignoredColumns, ignoredSheets }: Spreadsheet,
+  storedItems: CatalogItem[],
+): ImportPlan {
+  const storedByKey = new Map<string, { item: CatalogItem; fields: ItemFields }>();
+  const cardIdByPrompt = new Map<string, string>();
+  const theories = new Map<string, ItemFields>();
+  for (const item of storedItems) {
+    const fields = flattenItem(item);
+    storedByKey.set(getItemKey(fields), { item, fields });
+    getPromptKeys(fields).forEach(key => cardIdByPrompt.set(key, item.content.id));
+    if (item.kind === 'theory') theories.set(item.theoryId, fields);
+  }
+
+  // A card may precede its theory in the file, so all theories are collected before validation.
+  const mergedRows = rows.map(({ location, fields: cells }) => {
+    const isIdGenerated = !cells.id && cells.type !== 'theory';
+    const id = isIdGenerated ? resolveCardId(cells, cardIdByPrompt) : cells.id;
+    const stored = storedByKey.get(getItemKey({ type: cells.type, id }));
+    const fields: ItemFields = { ...stored?.fields, ...cells, id };
+    if (fields.type === 'theory' && id) theories.set(id, fields);
+    return { location, fields, stored, isIdGenerated };
+  });
+
+  const plan: ImportPlan = {
+    changes: [],
+    errors: [],
+    unchangedCount: 0,
+    ignoredColumns,
+    ignoredSheets,
+  };
+  const locationByKey = new Map<string, string>();
+  for (const { location, fields, stored, isIdGenerated } of mergedRows) {
+    const { item, errors } = parseItem(fields, theories, stored?.fields);
+    const firstLocation = locationByKey.get(getItemKey(fields));
+    if (item && firstLocation) {
+      errors.push({ fieldName: 'id', code: 'duplicateRow', parameter: firstLocation });
+    }
+    locationByKey.set(getItemKey(fields), firstLocation ?? location);
+
+    for (const error of errors) {
+      // A generated id is invalid only when the theory's id is, which has its own error.
+      if (isIdGenerated && error.code === 'invalidId') continue;
+      const value = (fields[error.fieldName] ?? '').slice(0, MAX_SHOWN_VALUE_LENGTH);
+      plan.errors.push({ ...error, location, value });
+    }
+    if (!item || errors.length > 0) continue;
+    if (stored && compareFields(stored.fields, flattenItem(item)).length === 0) {
+      plan.unchangedCount += 1;
+    } else {
+      plan.changes.push({ location, before: stored?.item ?? null, after: item });
+    }
+  }
+  return plan;
+}
