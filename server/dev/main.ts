@@ -4,6 +4,7 @@ import { createApp } from '../src/app.js';
 import { closeDatabase } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { startHttpServer } from '../src/http/server.js';
+import { startJobScheduler } from '../src/jobs/scheduler.js';
 import { apiRoutes } from '../src/routes.js';
 import { waitForShutdownSignal } from '../src/shutdown.js';
 import { DATABASE_URL, ensureDatabase } from './databases.js';
@@ -32,6 +33,7 @@ const inbox = await startInbox();
 const dependencies = createDevDependencies(DATABASE_URL, inbox.smtpUrl);
 await seedSampleProducts(dependencies.database);
 await seedAdmin(dependencies);
+const jobScheduler = await startJobScheduler(dependencies);
 
 const app = express();
 app.use(cors({ origin: LOOPBACK_ORIGIN, exposedHeaders: 'Retry-After', maxAge: 3600 }));
@@ -40,5 +42,5 @@ const server = await startHttpServer(app, host, port);
 console.log(`Chalkdeck server: http://${host}:${server.port} (admin site at /admin)`);
 
 await waitForShutdownSignal();
-await server.close();
+await Promise.all([server.close(), jobScheduler.stop()]);
 await Promise.all([inbox.close(), closeDatabase(dependencies.database)]);

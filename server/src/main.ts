@@ -5,6 +5,7 @@ import { loadConfig } from './config.js';
 import { closeDatabase, connectDatabase } from './database/connection.js';
 import type { Dependencies } from './dependencies.js';
 import { startHttpServer } from './http/server.js';
+import { startJobScheduler } from './jobs/scheduler.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/mailer.js';
 import { DEFAULT_RATE_LIMITS } from './rateLimits/limits.js';
@@ -22,10 +23,11 @@ const dependencies: Dependencies = {
   rateLimits: DEFAULT_RATE_LIMITS,
 };
 
+const jobScheduler = await startJobScheduler(dependencies);
 const server = await startHttpServer(createApp(dependencies), config.host, config.port);
 logger.info({ host: config.host, port: server.port }, 'Listening');
 
 const signal = await waitForShutdownSignal();
 logger.info({ signal }, 'Shutting down');
-await server.close();
+await Promise.all([server.close(), jobScheduler.stop()]);
 await closeDatabase(dependencies.database);

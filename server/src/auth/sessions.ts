@@ -11,7 +11,7 @@ const RENEWAL_INTERVAL_MS = MS_PER_DAY;
 
 export interface Session {
   userId: string;
-  tokenHash: string;
+  token: string;
 }
 
 export type TokenStatus =
@@ -24,13 +24,11 @@ export async function createSession(
   now: Date,
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await database
-    .insert(sessions)
-    .values({
-      tokenHash: hashToken(token),
-      userId,
-      expiresAt: addMilliseconds(now, IDLE_TIMEOUT_MS),
-    });
+  await database.insert(sessions).values({
+    tokenHash: hashToken(token),
+    userId,
+    expiresAt: addMilliseconds(now, IDLE_TIMEOUT_MS),
+  });
   return token;
 }
 
@@ -55,9 +53,9 @@ export async function verifyToken(
   if (expiresAt > addMilliseconds(row.expiresAt, RENEWAL_INTERVAL_MS)) {
     await database.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
   }
-  return { kind: 'valid', session: { userId: row.userId, tokenHash } };
+  return { kind: 'valid', session: { userId: row.userId, token } };
 }
 
 export async function deleteSession(database: Queryable, session: Session): Promise<void> {
-  await database.delete(sessions).where(eq(sessions.tokenHash, session.tokenHash));
+  await database.delete(sessions).where(eq(sessions.tokenHash, hashToken(session.token)));
 }

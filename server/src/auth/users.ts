@@ -3,9 +3,18 @@ import { getFirstRow, type Queryable } from '../database/connection.js';
 import { ApiError } from '../http/errors.js';
 import { users } from './tables.js';
 
+type SignInMethod = typeof users.$inferSelect.signInMethod;
+
 /** Returns the new user's id. */
-export async function createGuestUser(database: Queryable, now: Date): Promise<string> {
-  const rows = await database.insert(users).values({ createdAt: now }).returning({ id: users.id });
+export async function createUser(
+  database: Queryable,
+  signInMethod: SignInMethod,
+  now: Date,
+): Promise<string> {
+  const rows = await database
+    .insert(users)
+    .values({ signInMethod, createdAt: now })
+    .returning({ id: users.id });
   return getFirstRow(rows).id;
 }
 

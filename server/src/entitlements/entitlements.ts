@@ -33,3 +33,24 @@ export async function extendEntitlement(
       },
     });
 }
+
+/** Adds the source's remaining premium time to the target's. */
+export async function transferEntitlement(
+  database: Queryable,
+  sourceUserId: string,
+  targetUserId: string,
+  now: Date,
+): Promise<void> {
+  const [source] = await database
+    .delete(entitlements)
+    .where(eq(entitlements.userId, sourceUserId))
+    .returning();
+  if (source && source.expiresAt > now) {
+    await extendEntitlement(
+      database,
+      targetUserId,
+      source.expiresAt.getTime() - now.getTime(),
+      now,
+    );
+  }
+}

@@ -24,6 +24,17 @@ export const countSchema = z.int().min(0);
 
 export const cardIdSchema = textSchema.min(1).max(200);
 
+/** zod validates every item before the length, so the surplus is cut to refuse it quickly. */
+export function createBoundedArraySchema<Item>(
+  itemSchema: z.ZodType<Item>,
+  maxLength: number,
+): z.ZodType<Item[]> {
+  return z.preprocess(
+    input => (Array.isArray(input) ? input.slice(0, maxLength + 1) : input),
+    z.array(itemSchema).max(maxLength),
+  );
+}
+
 export const languageSchema = z.enum(['en', 'ko']).meta({ id: 'Language' });
 
 export type Language = z.infer<typeof languageSchema>;

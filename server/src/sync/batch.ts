@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatValidationError } from '../http/errors.js';
+import { createBoundedArraySchema } from '../http/schemas.js';
 
 export const MAX_BATCH_SIZE = 500;
 
@@ -16,15 +17,11 @@ export function createBatchSchema<Input>(
   identitySchema: z.ZodType<Input>,
   componentName: string,
 ): z.ZodType<Input[]> {
-  return z
-    .array(z.unknown())
-    .max(MAX_BATCH_SIZE)
-    .pipe(z.array(identitySchema))
-    .meta({
-      type: 'array',
-      maxItems: MAX_BATCH_SIZE,
-      items: { $ref: `#/components/schemas/${componentName}` },
-    });
+  return createBoundedArraySchema(identitySchema, MAX_BATCH_SIZE).meta({
+    type: 'array',
+    maxItems: MAX_BATCH_SIZE,
+    items: { $ref: `#/components/schemas/${componentName}` },
+  });
 }
 
 export function validateBatch<Input, Item>(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+const DEFAULT_PAGE_SIZE = 1000;
 const MAX_PAGE_SIZE = 2000;
 
 export const syncEpochSchema = z
@@ -37,9 +38,12 @@ export function encodeCursor(syncEpoch: number, sequence: number): string {
 }
 
 /** A restored database reuses sequence numbers, so a cursor of another epoch restarts from 0. */
-export function decodeCursor(syncEpoch: number, cursor = ''): number {
+export function createPageRequest(
+  syncEpoch: number,
+  { cursor = '', limit = DEFAULT_PAGE_SIZE },
+): PageRequest {
   const [cursorEpoch, sequence = 0] = cursor.split('-').map(Number);
-  return cursorEpoch === syncEpoch ? sequence : 0;
+  return { afterSequence: cursorEpoch === syncEpoch ? sequence : 0, limit };
 }
 
 /** `rows` must be queried with `limit + 1`: the extra row shows that another page follows. */

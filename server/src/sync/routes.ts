@@ -1,5 +1,7 @@
+import { z } from 'zod';
 import { defineRoute } from '../http/route.js';
 import { validateBatch } from './batch.js';
+import { cardStateUploadSchema, storeCardStates } from './cardStates.js';
 import { getSyncEpoch } from './epoch.js';
 import { countLogsAfter, getLogPage, storeLogs } from './logs.js';
 import {
@@ -9,10 +11,18 @@ import {
   logUploadSchema,
   reviewLogSchema,
 } from './logSchemas.js';
-import { decodeCursor, encodeCursor } from './pagination.js';
+import { createPageRequest, encodeCursor, syncEpochSchema } from './pagination.js';
+import { resolveUploadConflict } from './recordConflicts.js';
+import { getRecordPage, storeRecords } from './records.js';
+import {
+  recordPageQuerySchema,
+  recordPageSchema,
+  recordUploadResultSchema,
+  recordUploadSchema,
+  syncRecordSchema,
+} from './recordSchemas.js';
 
 const MEBIBYTE = 1024 * 1024;
-const DEFAULT_LOG_PAGE_SIZE = 1000;
 
 export const syncRoutes = [
   defineRoute({
@@ -45,10 +55,8 @@ export const syncRoutes = [
     response: logPageSchema,
     async handleRequest({ session: { userId }, query }, { database }) {
       const syncEpoch = await getSyncEpoch(database);
-      const { items, lastSequence, hasMore } = await getLogPage(database, userId, {
-        afterSequence: decodeCursor(syncEpoch, query.cursor),
-        limit: query.limit ?? DEFAULT_LOG_PAGE_SIZE,
-      });
+      const pageRequest = createPageRequest(syncEpoch, query);
+      const { items, lastSequence, hasMore } = await getLogPage(database, userId, pageRequest);
       return {
         logs: items,
         nextCursor: encodeCursor(syncEpoch, lastSequence),
@@ -58,6 +66,65 @@ export const syncRoutes = [
           ? await countLogsAfter(database, userId, lastSequence)
           : undefined,
       };
+    },
+  }),
+  defineRoute({
+    operationId: 'uploadRecords',
+    summary: 'Store records, keeping the version with the later updatedAt',
+    method: 'post',
+    path: '/sync/records',
+    access: 'user',
+    body: recordUploadSchema,
+    maxBodyBytes: 9 * MEBIBYTE,
+    response: recordUploadResultSchema,
+    async handleRequest({ session, body }, { database }) {
+      const { validItems, rejections } = validateBatch(body.records, syncRecordSchema, 'record');
+      const syncEpoch = await getSyncEpoch(database);
+      await storeRecords(database, session.userId, validItems, resolveUploadConflict);
+      return {
+        acceptedRecords: validItems.map(({ kind, key, updatedAt }) => ({ kind, key, updatedAt })),
+        rejectedRecords: rejections.map(({ input: { kind, key }, message }) => ({
+          kind,
+          key,
+          message,
+        })),
+        syncEpoch,
+      };
+    },
+  }),
+  defineRoute({
+    operationId: 'downloadRecords',
+    summary: 'Read the records changed after a cursor',
+    method: 'get',
+    path: '/sync/records',
+    access: 'user',
+    query: recordPageQuerySchema,
+    response: recordPageSchema,
+    async handleRequest({ session: { userId }, query }, { database }) {
+      const syncEpoch = await getSyncEpoch(database);
+      const pageRequest = createPageRequest(syncEpoch, query);
+      const { items, lastSequence, hasMore } = await getRecordPage(database, userId, pageRequest);
+      return {
+        records: items,
+        nextCursor: encodeCursor(syncEpoch, lastSequence),
+        hasMore,
+        syncEpoch,
+      };
+    },
+  }),
+  defineRoute({
+    operationId: 'uploadCardStates',
+    summary: 'Replace card states in the read model for rankings and plans',
+    method: 'put',
+    path: '/sync/card-states',
+    access: 'user',
+    body: cardStateUploadSchema,
+    maxBodyBytes: MEBIBYTE,
+    response: z.object({ syncEpoch: syncEpochSchema }).meta({ id: 'CardStateUploadResult' }),
+    async handleRequest({ session, body }, { database }) {
+      const syncEpoch = await getSyncEpoch(database);
+      await storeCardStates(database, session.userId, body.cardStates);
+      return { syncEpoch };
     },
   }),
 ];

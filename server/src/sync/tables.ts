@@ -15,6 +15,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { users } from '../auth/tables.js';
 import type { ReviewLog } from './logSchemas.js';
+import type { RecordKind } from './recordSchemas.js';
 
 export const reviewLogs = pgTable(
   'review_logs',
@@ -52,7 +53,7 @@ export const records = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    kind: text().notNull(),
+    kind: text().$type<RecordKind>().notNull(),
     key: text().notNull(),
     /** Text, because jsonb refuses some valid JSON, such as an escaped NUL character. */
     valueJson: text().notNull(),

@@ -1,0 +1,48 @@
+import { sql } from 'drizzle-orm';
+import { addDays } from '../calendar.js';
+import type { Queryable } from '../database/connection.js';
+import { profileSchema } from '../sync/profile.js';
+import { isMastered } from '../sync/tables.js';
+import { getGroup } from './queries.js';
+import type { Ranking } from './schemas.js';
+
+type MemberRow = Omit<Ranking['members'][number], 'nickname'> & { nicknameJson: string };
+
+/** Counts from the logs on every call, so a member who stops syncing drops to 0 the next week. */
+export async function getRanking(
+  database: Queryable,
+  userId: string,
+  groupId: string,
+  weekStart: string,
+): Promise<Ranking> {
+  const group = await getGroup(database, userId, groupId);
+  const { rows } = await database.execute<MemberRow>(sql`
+    SELECT member.id AS "memberId",
+      rank() OVER (ORDER BY weekly.count DESC)::integer AS rank,
+      coalesce(nickname.value_json, 'null') AS "nicknameJson",
+      weekly.count::integer AS "weeklyReviews",
+      round(100.0 * mastered.count / (SELECT greatest(count(*), 1) FROM active_cards), 1)::float8
+        AS "masteredPct",
+      member.user_id = ${userId} AS "isSelf"
+    FROM group_members AS member
+    LEFT JOIN records AS nickname
+      ON (nickname.user_id, nickname.kind, nickname.key) = (member.user_id, 'profile', 'nickname')
+    CROSS JOIN LATERAL (
+      SELECT count(*) FROM review_logs
+      WHERE user_id = member.user_id AND NOT is_voided AND mode <> 'challenge'
+        AND local_date BETWEEN ${weekStart} AND ${addDays(weekStart, 6)}
+    ) AS weekly
+    CROSS JOIN LATERAL (
+      -- In a FILTER, the catalog is hashed once for all members. A join would rescan it for each.
+      SELECT count(*) FILTER (WHERE card_id IN (SELECT id FROM active_cards)) FROM card_states
+      WHERE user_id = member.user_id AND ${isMastered}
+    ) AS mastered
+    WHERE member.group_id = ${groupId}
+    ORDER BY rank, member.join_sequence`);
+  const members = rows.map(({ nicknameJson, ...member }) => ({
+    ...member,
+    nickname: profileSchema.shape.nickname.parse(JSON.parse(nicknameJson)) ?? '',
+  }));
+  const totalReviews = members.reduce((total, member) => total + member.weeklyReviews, 0);
+  return { group, weekStart, totalReviews, members };
+}

@@ -1,0 +1,43 @@
+import type { Queryable } from '../database/connection.js';
+import { getProfile } from '../sync/profile.js';
+import { calculatePlan } from './planner.js';
+import {
+  deleteStudyPlan,
+  findStudyPlan,
+  listAnswerTotals,
+  listPlannerCards,
+  saveStudyPlan,
+} from './queries.js';
+import type { StudyPlan } from './schemas.js';
+
+interface PlanRequest {
+  userId: string;
+  today: string;
+  now: Date;
+  trigger: StudyPlan['trigger'];
+}
+
+/**
+ * Replaces the user's plan. Without an exam date after `today`, deletes it and returns undefined.
+ * The caller holds the user's lock.
+ */
+export async function generateStudyPlan(
+  transaction: Queryable,
+  { userId, today, now, trigger }: PlanRequest,
+): Promise<StudyPlan | undefined> {
+  const { examDate } = await getProfile(transaction, userId);
+  if (examDate === null || examDate <= today) {
+    await deleteStudyPlan(transaction, userId);
+    return undefined;
+  }
+  const calculatedPlan = calculatePlan({
+    today,
+    examDate,
+    cards: await listPlannerCards(transaction, userId, today),
+    answerTotals: await listAnswerTotals(transaction, userId, today),
+    previousPlan: await findStudyPlan(transaction, userId),
+  });
+  const plan = { generatedAt: now.toISOString(), trigger, ...calculatedPlan };
+  await saveStudyPlan(transaction, userId, plan);
+  return plan;
+}

@@ -1,0 +1,99 @@
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { lockUser } from '../auth/users.js';
+import { getLocalDate } from '../calendar.js';
+import type { Queryable } from '../database/connection.js';
+import { isConnectionError } from '../database/errors.js';
+import type { Dependencies } from '../dependencies.js';
+import { entitlements } from '../entitlements/tables.js';
+import { profileSchema } from '../sync/profile.js';
+import { records } from '../sync/tables.js';
+import { generateStudyPlan } from './generation.js';
+import { studyPlans } from './tables.js';
+
+// Leaves most of the connection pool to requests.
+const CONCURRENCY = 3;
+
+interface OutdatedPlan {
+  userId: string;
+  today: string;
+}
+
+/** The premium users' plans that start before today in the profile's time zone. */
+async function listOutdatedPlans(database: Queryable, now: Date): Promise<OutdatedPlan[]> {
+  const cohorts = await database
+    .select({
+      timeZoneJson: records.valueJson,
+      startDate: studyPlans.startDate,
+      userIds: sql<string[]>`json_agg(${studyPlans.userId})`,
+    })
+    .from(studyPlans)
+    .innerJoin(entitlements, eq(entitlements.userId, studyPlans.userId))
+    .leftJoin(
+      records,
+      and(
+        eq(records.userId, studyPlans.userId),
+        eq(records.kind, 'profile'),
+        eq(records.key, 'timeZone'),
+      ),
+    )
+    .where(gt(entitlements.expiresAt, now))
+    .groupBy(records.valueJson, studyPlans.startDate);
+  return cohorts.flatMap(({ timeZoneJson, startDate, userIds }) => {
+    const today = getLocalDate(
+      now,
+      profileSchema.shape.timeZone.parse(JSON.parse(timeZoneJson ?? 'null')),
+    );
+    return startDate < today ? userIds.map(userId => ({ userId, today })) : [];
+  });
+}
+
+/** Returns false if another process or a request replaced the plan first, or if it has ended. */
+async function refreshPlan(
+  { database, clock }: Dependencies,
+  { userId, today }: OutdatedPlan,
+): Promise<boolean> {
+  return database.transaction(async transaction => {
+    await lockUser(transaction, userId);
+    const isOutdated = and(eq(studyPlans.userId, userId), lt(studyPlans.startDate, today));
+    if ((await transaction.$count(studyPlans, isOutdated)) === 0) {
+      return false;
+    }
+    const plan = await generateStudyPlan(transaction, {
+      userId,
+      today,
+      now: clock.getNow(),
+      trigger: 'nightly',
+    });
+    return plan !== undefined;
+  });
+}
+
+/** Returns the number of plans generated. The next run continues one that `signal` aborted. */
+export async function refreshOutdatedPlans(
+  dependencies: Dependencies,
+  signal?: AbortSignal,
+): Promise<number> {
+  const { database, clock, logger } = dependencies;
+  // The workers share one iterator, so each plan goes to one of them.
+  const outdatedPlans = (await listOutdatedPlans(database, clock.getNow())).values();
+  let generatedCount = 0;
+  async function runWorker(): Promise<void> {
+    for (const outdatedPlan of outdatedPlans) {
+      if (signal?.aborted) {
+        return;
+      }
+      try {
+        if (await refreshPlan(dependencies, outdatedPlan)) {
+          generatedCount += 1;
+        }
+      } catch (error) {
+        logger.error({ err: error }, 'Cannot generate a nightly study plan');
+        if (isConnectionError(error)) {
+          return;
+        }
+      }
+    }
+  }
+  await Promise.all(Array.from({ length: CONCURRENCY }, runWorker));
+  return generatedCount;
+}
