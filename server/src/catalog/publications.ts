@@ -1,4 +1,4 @@
-import { max, sql } from 'drizzle-orm';
+import { desc, max, sql } from 'drizzle-orm';
 import { getFirstRow, type Queryable } from '../database/connection.js';
 import { cards, catalogPublications, theories } from './tables.js';
 
@@ -48,4 +48,11 @@ export function republishCatalog(database: Queryable, version: number, now: Date
     const cardCount = await transaction.$count(cards);
     await recordPublication(transaction, theoryIds, { version, publishedAt: now, cardCount });
   });
+}
+
+/** Newest first. */
+export async function listPublications(
+  database: Queryable,
+): Promise<(typeof catalogPublications.$inferSelect)[]> {
+  return database.select().from(catalogPublications).orderBy(desc(catalogPublications.version));
 }

@@ -81,3 +81,14 @@ export function publishDrafts(
     return version;
   });
 }
+
+/** Returns false if the drafts changed after the editor's review. */
+export function discardAllDrafts(database: Queryable, draftsRevision: string): Promise<boolean> {
+  return runCatalogTransaction(database, async transaction => {
+    const isReviewed = (await getDraftsRevision(transaction)) === draftsRevision;
+    if (isReviewed) {
+      await transaction.delete(catalogDrafts);
+    }
+    return isReviewed;
+  });
+}

@@ -6,14 +6,16 @@ import type { ItemFields, ItemType } from './fields.js';
 // A candidate is the unvalidated object that the catalog schema checks. This module maps flat
 // fields to a candidate, and a schema issue's path back to its field.
 
-const DEFAULT_LEVEL = 2;
-/** Sorts a theory after the bundled ones of its subject. */
-const DEFAULT_SORT_INDEX = 1000;
+/** The default sort_index puts a theory after the bundled ones of its subject. */
+export const DEFAULT_FIELDS = { priority: '2', difficulty: '2', sort_index: '1000' };
 
 /** Accepts "2.0" and "2,00", which spreadsheets write, but not the ambiguous "1,000". */
-export function parseInteger(value: string | undefined, defaultValue = NaN): number {
-  if (!value) return defaultValue;
+export function parseInteger(value = ''): number {
   return /^\+?\d+([.,]00?)?$/.test(value) ? parseInt(value, 10) : NaN;
+}
+
+function parseOptionalInteger(fields: ItemFields, name: keyof typeof DEFAULT_FIELDS): number {
+  return parseInteger(fields[name] || DEFAULT_FIELDS[name]);
 }
 
 export function getFilledLanguages(fields: ItemFields, type: ItemType): Language[] {
@@ -53,9 +55,9 @@ export function buildTheoryCandidate(fields: ItemFields): object {
   return {
     id: fields.id,
     subjectId: fields.subject,
-    sortIndex: parseInteger(fields.sort_index, DEFAULT_SORT_INDEX),
-    priority: parseInteger(fields.priority, DEFAULT_LEVEL),
-    difficulty: parseInteger(fields.difficulty, DEFAULT_LEVEL),
+    sortIndex: parseOptionalInteger(fields, 'sort_index'),
+    priority: parseOptionalInteger(fields, 'priority'),
+    difficulty: parseOptionalInteger(fields, 'difficulty'),
     translations: buildTranslations(fields, 'theory', (getText, language) => ({
       title: getText('title'),
       summary: getText('summary'),
@@ -80,7 +82,7 @@ export function buildCardCandidate(
   return {
     id: fields.id,
     type,
-    difficulty: parseInteger(fields.difficulty, DEFAULT_LEVEL),
+    difficulty: parseOptionalInteger(fields, 'difficulty'),
     ...(type === 'compare' && { compareTheoryId: fields.compare_theory_id }),
     ...((type === 'mcq' || type === 'compare') && {
       correctIndex: parseInteger(fields.correct_option) - 1,

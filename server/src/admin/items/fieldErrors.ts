@@ -1,27 +1,8 @@
 import type { z } from 'zod';
 import type { CatalogRule } from '../../catalog/schemas.js';
+import type { Messages } from '../messages/en/index.js';
 
-export type FieldErrorCode =
-  | CatalogRule
-  | 'required'
-  | 'tooLong'
-  | 'tooFew'
-  | 'tooMany'
-  | 'invalidId'
-  | 'invalidType'
-  | 'invalidSubject'
-  | 'invalidLevel'
-  | 'invalidSortIndex'
-  | 'invalidCorrectOption'
-  | 'invalidBoolean'
-  | 'notApplicable'
-  | 'unknownTheory'
-  | 'sameTheory'
-  | 'invalidTheoryTitle'
-  | 'subjectMismatch'
-  | 'immutable'
-  | 'idTaken'
-  | 'duplicateRow';
+export type FieldErrorCode = keyof Messages['fieldErrors'];
 
 export interface FieldError {
   fieldName: string;

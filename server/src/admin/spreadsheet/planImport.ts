@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import type { CatalogItem } from '../../catalog/items.js';
-import { LANGUAGES } from '../../catalog/schemas.js';
+import { generateCardId, getPromptKeys } from '../items/cardIds.js';
+import type { ItemChange } from '../items/changes.js';
 import type { FieldError } from '../items/fieldErrors.js';
 import { compareFields, flattenItem } from '../items/fields.js';
 import type { ItemFields } from '../items/fields.js';
@@ -8,11 +8,6 @@ import { parseItem } from '../items/parseItem.js';
 import type { Spreadsheet } from './readSpreadsheet.js';
 
 const MAX_SHOWN_VALUE_LENGTH = 80;
-
-export interface ItemChange {
-  before: CatalogItem | null;
-  after: CatalogItem;
-}
 
 export interface CellError extends FieldError {
   location: string;
@@ -29,20 +24,10 @@ function getItemKey(fields: ItemFields): string {
   return [fields.type === 'theory' ? 'theory' : 'card', fields.id].join();
 }
 
-function getPromptKeys(fields: ItemFields): string[] {
-  return LANGUAGES.map(language => fields[`prompt_${language}`])
-    .filter(Boolean)
-    .map(prompt => [fields.theory_id, fields.type, prompt].join());
-}
-
-/** Derived from the prompt, so that a second import of the row finds the same card. */
+/** A row without an id updates the card that has its prompt, if there is one. */
 function resolveCardId(fields: ItemFields, cardIdByPrompt: Map<string, string>): string {
-  const promptKeys = getPromptKeys(fields);
-  const suffix = createHash('sha256').update(promptKeys.join()).digest('hex').slice(0, 10);
-  return (
-    promptKeys.map(key => cardIdByPrompt.get(key)).find(Boolean) ??
-    [fields.theory_id, fields.type, suffix].join('-')
-  );
+  const storedIds = getPromptKeys(fields).map(key => cardIdByPrompt.get(key));
+  return storedIds.find(Boolean) ?? generateCardId(fields);
 }
 
 /** Compares a spreadsheet with the catalog as editors see it, drafts included. */

@@ -43,7 +43,7 @@ export function readDelimitedText(bytes: Buffer, encoding: Encoding): string[][]
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
-      ltrim: true,
+      trim: true,
       on_record: record => {
         recordCount += 1;
         filledRecordCount += record.some(Boolean) ? 1 : 0;

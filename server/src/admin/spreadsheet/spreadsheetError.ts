@@ -1,21 +1,9 @@
+import type { Messages } from '../messages/en/index.js';
+
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_ROW_COUNT = 20_000;
 
-export type SpreadsheetErrorCode =
-  | 'fileRequired'
-  | 'fileTooLarge'
-  | 'workbookTooLarge'
-  | 'tooManyRows'
-  | 'unsupportedFormat'
-  | 'notUtf8'
-  | 'notCp949'
-  | 'invalidQuotes'
-  | 'invalidWorkbook'
-  | 'dateCell'
-  | 'headerMissing'
-  | 'duplicateColumn'
-  | 'cellWithoutHeader'
-  | 'noRows';
+type SpreadsheetErrorCode = keyof Messages['fileErrors'];
 
 /** A fault of the file as a whole. Faults of single cells are listed in the preview instead. */
 export class SpreadsheetError extends Error {

@@ -1,0 +1,75 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { readSpreadsheet } from '../../src/admin/spreadsheet/readSpreadsheet.js';
+
+function readContent(content: string | Buffer, fileName = 'notes.csv') {
+  return readSpreadsheet({ fileName, bytes: Buffer.from(content), encoding: 'utf-8' });
+}
+
+function readFixture(fileName: string) {
+  return readFileSync(new URL(`fixtures/${fileName}`, import.meta.url));
+}
+
+test.each([
+  ['a BOM and CRLF', '\uFEFFtype,prompt_en\r\nflash,"One, two; three"\r\n', '2'],
+  ['mixed line endings', 'type,prompt_en\r\n\rflash,"One, two; three"\n', '3'],
+  ['semicolons', 'type;prompt_en\nflash;"One, two; three"', '2'],
+  ['tabs', 'type\tprompt_en\nflash\tOne, two; three', '2'],
+  ['tabs and an empty first column', '\ttype\tprompt_en\n\tflash\tOne, two; three', '2'],
+  ['other header case and order', '"Prompt (EN)", TYPE\n"One, two; three", Flash ', '2'],
+  ['spaces around quoted cells', 'type, prompt_en\nflash, "One, two; three" \n', '2'],
+  ['empty rows', '\ntype,prompt_en\n,\n\nflash,"One, two; three"\n , \n', '5'],
+  [
+    'a title above the header',
+    'Notes, by type, 2027\n\ntype;prompt_en\nflash;"One, two; three"',
+    '4',
+  ],
+])('reads a file with %s', async (_name, text, location) => {
+  expect(await readContent(text)).toEqual({
+    rows: [{ location, fields: { type: 'flash', prompt_en: 'One, two; three' } }],
+    ignoredColumns: [],
+    ignoredSheets: [],
+  });
+});
+
+test('lists the columns that it ignores', async () => {
+  const { ignoredColumns } = await readContent('type,id,promt_en,,\nflash,a,b,c,');
+
+  expect(ignoredColumns).toEqual(['promt_en', '#4']);
+});
+
+test('reads each sheet of a workbook that has a header', async () => {
+  expect(await readContent(readFixture('three-sheets.xlsx'), 'Notes.XLSX')).toEqual({
+    rows: [
+      {
+        location: '2 (이론)',
+        fields: { type: 'theory', id: 'zpd', priority: '2', retired: 'true' },
+      },
+      {
+        location: '6 (Cards)',
+        fields: { type: 'flash', id: 'zpd-1', prompt_ko: '첫 줄\n둘째 줄' },
+      },
+    ],
+    ignoredColumns: [],
+    ignoredSheets: ['Notes'],
+  });
+});
+
+test('accepts exactly 20,000 rows', async () => {
+  expect((await readContent(`type,id\n${'flash,a\n'.repeat(20_000)}`)).rows).toHaveLength(20_000);
+});
+
+test.each([
+  ['tooManyRows', '', 'notes.csv', `type,id\n${'flash,a\n'.repeat(20_001)}`],
+  ['headerMissing', '', 'notes.csv', ''],
+  ['headerMissing', '', 'notes.csv', 'front,back\na,b'],
+  ['noRows', '', 'notes.csv', 'type,id\n'],
+  ['duplicateColumn', 'id', 'notes.csv', 'type,id,ID\nflash,a,b'],
+  ['invalidQuotes', '3', 'notes.csv', 'type,id\nflash,a\nflash,"b\nflash,c'],
+  ['cellWithoutHeader', '2', 'notes.csv', 'type,prompt_en\nflash,One, two'],
+  ['unsupportedFormat', '', 'notes.xls', 'type,id\nflash,a'],
+  ['invalidWorkbook', '', 'notes.xlsx', 'type,id\nflash,a'],
+  ['dateCell', '2 (Cards)', 'notes.xlsx', readFixture('date-cell.xlsx')],
+])('rejects a file with %s %s', async (code, location, fileName, content) => {
+  await expect(readContent(content, fileName)).rejects.toMatchObject({ code, location });
+});

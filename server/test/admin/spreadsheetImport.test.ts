@@ -1,0 +1,114 @@
+import iconv from 'iconv-lite';
+import { describe, expect, test } from 'vitest';
+import {
+  createAdminSite,
+  getFieldErrors,
+  getPageText,
+  publishChanges,
+  submitPage,
+} from '../helpers/adminSite.js';
+import { downloadCatalog } from '../helpers/catalogData.js';
+
+const KOREAN_CSV = 'type,id,prompt_ko\r\nflash,zpd-flash-1,똠방각하의 비계는?\r\n';
+
+describe('edge case: import', () => {
+  test.each([
+    ['utf-8', Buffer.from(`\uFEFF${KOREAN_CSV}`)],
+    ['cp949', iconv.encode(KOREAN_CSV, 'cp949')],
+  ])('imports a Korean CSV that Excel saved as %s', async (encoding, bytes) => {
+    const { editor } = await createAdminSite();
+
+    await editor.submitForm(await editor.uploadFile(bytes, { encoding }), 'Import 1 row');
+
+    expect(getPageText(await editor.openPage('/cards/zpd-flash-1'))).toContain(
+      '똠방각하의 비계는?',
+    );
+  });
+
+  test.each([
+    ['utf-8', 'choose CP949 below', iconv.encode(KOREAN_CSV, 'cp949')],
+    ['utf-8', 'not valid UTF-8', KOREAN_CSV.replace('똠', '\uFFFD')],
+    ['cp949', 'Choose UTF-8 below', KOREAN_CSV],
+    ['cp949', 'not valid CP949', 'type,id,answer_en\nflash,zpd-flash-1,café'],
+  ])('with the wrong encoding %s, says "%s"', async (encoding, expectedMessage, content) => {
+    const { editor } = await createAdminSite();
+
+    const page = await editor.uploadFile(content, { encoding });
+
+    expect(getFieldErrors(page).file).toContain(expectedMessage);
+  });
+});
+
+test('the preview shows the change and writes nothing', async () => {
+  const { editor } = await createAdminSite();
+
+  const page = await editor.uploadFile(KOREAN_CSV, { fileName: '교육심리.csv' });
+
+  expect(getPageText(page)).toContain('교육심리.csv New 0 Changed 1 Unchanged 0 Errors 0');
+  expect(getPageText(page)).toContain('Question · Korean 일시적인 도움은? 똠방각하의 비계는?');
+  expect(getPageText(await editor.openPage('/publish'))).toContain('Nothing to publish');
+});
+
+test('lists errors by row and column, and offers no import', async () => {
+  const { editor } = await createAdminSite();
+
+  const page = await editor.uploadFile(
+    'type,id,difficulty\nmcq,zpd-mcq-1,3\n\nflash,zpd-flash-1,hard',
+  );
+
+  expect(getPageText(page)).toContain('4 difficulty hard Use 1, 2 or 3.');
+  expect(getPageText(page)).not.toContain('Import 1 row');
+});
+
+test('the template imports, and changes nothing the second time', async () => {
+  const { server, editor } = await createAdminSite();
+  const template = (await editor.openPage('/import/template.csv')).text;
+  await editor.submitForm(await editor.uploadFile(template), 'Import 6 rows');
+  await publishChanges(editor);
+
+  const page = await editor.uploadFile(template);
+
+  const { theories } = await downloadCatalog(server, 1);
+  expect(theories[1].cards.map(card => card.type)).toEqual(['flash', 'mcq', 'blank', 'compare']);
+  expect(getPageText(page)).toContain('New 0 Changed 0 Unchanged 6 Errors 0');
+});
+
+test('a stale preview does not overwrite a later edit', async () => {
+  const { editor } = await createAdminSite();
+  const preview = await editor.uploadFile(KOREAN_CSV);
+  await submitPage(editor, '/cards/zpd-flash-1', 'Save draft', { answer_en: 'Later edit' });
+
+  const page = await editor.submitForm(preview, 'Import 1 row');
+
+  expect(getPageText(page)).toContain('That preview is out of date.');
+  expect(getPageText(await editor.openPage('/cards/zpd-flash-1'))).toContain('Later edit');
+});
+
+test.each([
+  ['=1+1', ",'=1+1,"],
+  ['-ism', ",'-ism,"],
+  ["'@home", ",''@home,"],
+  ['a;=1', ',"a;=1",'],
+  ['"One",\ntwo', ',"""One"",\ntwo",'],
+])('the export writes %j as text and round-trips', async (answer, expectedCell) => {
+  const { editor } = await createAdminSite();
+  await submitPage(editor, '/cards/zpd-flash-1', 'Save draft', { answer_en: answer });
+  await submitPage(editor, '/cards/zpd-mcq-1', 'Retire');
+
+  const csv = (await editor.openPage('/export.csv')).text;
+
+  expect(csv).toContain(expectedCell);
+  expect(getPageText(await editor.uploadFile(csv))).toContain(
+    'New 0 Changed 0 Unchanged 7 Errors 0',
+  );
+});
+
+test('refuses a file over 10 MB', async () => {
+  const { editor } = await createAdminSite();
+
+  const page = await editor.uploadFile(Buffer.alloc(10 * 1024 * 1024 + 1, 'a'));
+
+  expect(getFieldErrors(page)).toEqual({
+    file: 'The file is larger than 10 MB. Split it into smaller files.',
+  });
+});
