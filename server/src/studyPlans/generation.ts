@@ -1,19 +1,15 @@
 import type { Queryable } from '../database/connection.js';
 import { getProfile } from '../sync/profile.js';
+import { loadLearnerData, type CardSummary } from './learnerData.js';
 import { calculatePlan } from './planner.js';
-import {
-  deleteStudyPlan,
-  findStudyPlan,
-  listAnswerTotals,
-  listPlannerCards,
-  saveStudyPlan,
-} from './queries.js';
 import type { StudyPlan } from './schemas.js';
+import { deleteStudyPlan, findStudyPlan, saveStudyPlan } from './storedPlans.js';
 
 interface PlanRequest {
   userId: string;
   today: string;
   now: Date;
+  catalogCards: CardSummary[];
   trigger: StudyPlan['trigger'];
 }
 
@@ -23,7 +19,7 @@ interface PlanRequest {
  */
 export async function generateStudyPlan(
   transaction: Queryable,
-  { userId, today, now, trigger }: PlanRequest,
+  { userId, today, now, catalogCards, trigger }: PlanRequest,
 ): Promise<StudyPlan | undefined> {
   const { examDate } = await getProfile(transaction, userId);
   if (examDate === null || examDate <= today) {
@@ -33,8 +29,7 @@ export async function generateStudyPlan(
   const calculatedPlan = calculatePlan({
     today,
     examDate,
-    cards: await listPlannerCards(transaction, userId, today),
-    answerTotals: await listAnswerTotals(transaction, userId, today),
+    ...(await loadLearnerData(transaction, userId, today, catalogCards)),
     previousPlan: await findStudyPlan(transaction, userId),
   });
   const plan = { generatedAt: now.toISOString(), trigger, ...calculatedPlan };

@@ -8,6 +8,7 @@ import { entitlements } from '../entitlements/tables.js';
 import { profileSchema } from '../sync/profile.js';
 import { records } from '../sync/tables.js';
 import { generateStudyPlan } from './generation.js';
+import { listCatalogCards, type CardSummary } from './learnerData.js';
 import { studyPlans } from './tables.js';
 
 // Leaves most of the connection pool to requests.
@@ -51,6 +52,7 @@ async function listOutdatedPlans(database: Queryable, now: Date): Promise<Outdat
 async function refreshPlan(
   { database, clock }: Dependencies,
   { userId, today }: OutdatedPlan,
+  catalogCards: CardSummary[],
 ): Promise<boolean> {
   return database.transaction(async transaction => {
     await lockUser(transaction, userId);
@@ -62,6 +64,7 @@ async function refreshPlan(
       userId,
       today,
       now: clock.getNow(),
+      catalogCards,
       trigger: 'nightly',
     });
     return plan !== undefined;
@@ -74,6 +77,7 @@ export async function refreshOutdatedPlans(
   signal?: AbortSignal,
 ): Promise<number> {
   const { database, clock, logger } = dependencies;
+  const catalogCards = await listCatalogCards(database);
   // The workers share one iterator, so each plan goes to one of them.
   const outdatedPlans = (await listOutdatedPlans(database, clock.getNow())).values();
   let generatedCount = 0;
@@ -83,7 +87,7 @@ export async function refreshOutdatedPlans(
         return;
       }
       try {
-        if (await refreshPlan(dependencies, outdatedPlan)) {
+        if (await refreshPlan(dependencies, outdatedPlan, catalogCards)) {
           generatedCount += 1;
         }
       } catch (error) {

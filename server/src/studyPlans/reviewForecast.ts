@@ -2,8 +2,11 @@ import { sumValues } from './apportion.js';
 
 export const ASSUMED_RECALL_RATE = 0.85;
 
-/** The typical days until the next review, indexed by a card's consecutive passes. */
-const INTERVAL_DAYS_BY_REPS = [1, 1, 6, 14, 33, 77, 180, 420];
+/**
+ * The days until the next review, indexed by a card's consecutive passes. They assume an ease factor
+ * of 1.9: lapses lower it, and the cards that lapse make up most of the load.
+ */
+const INTERVAL_DAYS_BY_REPS = [1, 1, 6, 11, 21, 40, 76, 144];
 const MAX_REPS = INTERVAL_DAYS_BY_REPS.length - 1;
 
 /** Expected, and so fractional, numbers of cards, indexed by consecutive passes. */

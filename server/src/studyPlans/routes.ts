@@ -4,8 +4,9 @@ import { ApiError } from '../http/errors.js';
 import { defineRoute } from '../http/route.js';
 import { dateSchema } from '../http/schemas.js';
 import { generateStudyPlan } from './generation.js';
-import { deleteStudyPlan, findStudyPlan } from './queries.js';
+import { listCatalogCards } from './learnerData.js';
 import { studyPlanSchema } from './schemas.js';
+import { deleteStudyPlan, findStudyPlan } from './storedPlans.js';
 
 export const studyPlanRoutes = [
   defineRoute({
@@ -38,6 +39,7 @@ export const studyPlanRoutes = [
           userId,
           today,
           now: clock.getNow(),
+          catalogCards: await listCatalogCards(transaction),
           trigger: 'onDemand',
         });
       });

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection.js';
 import { unnestRows } from '../database/unnest.js';
 import { createPage, type Page, type PageRequest } from './pagination.js';
@@ -20,14 +20,11 @@ async function findStoredVersions(
   userId: string,
   incomingRecords: SyncRecord[],
 ): Promise<Map<string, SyncRecord>> {
-  const identities = unnestRows<Pick<SyncRecord, 'kind' | 'key'>>(incomingRecords, {
-    kind: 'text',
-    key: 'text',
-  });
+  const keys = incomingRecords.map(record => record.key);
   const rows = await database
     .select()
     .from(records)
-    .where(and(eq(records.userId, userId), sql`(kind, key) IN (SELECT * FROM ${identities})`));
+    .where(and(eq(records.userId, userId), inArray(records.key, keys)));
   return new Map(rows.map(parseRow).map(record => [getRecordId(record), record]));
 }
 

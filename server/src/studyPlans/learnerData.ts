@@ -1,0 +1,124 @@
+import { eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { addDays } from '../calendar.js';
+import { SUBJECT_IDS } from '../catalog/schemas.js';
+import { activeCards } from '../catalog/tables.js';
+import type { Queryable } from '../database/connection.js';
+import { listRecords } from '../sync/records.js';
+import { cardStates } from '../sync/tables.js';
+import type { PlannerInput } from './planner.js';
+import type { AnswerTotals, PlannerCard } from './subjectProgress.js';
+
+const WEAKNESS_WINDOW_DAYS = 30;
+// Learners write the cards that they expect in the exam.
+const OWN_CARD_PRIORITY = 1;
+
+const ownCardSchema = z.object({ subjectId: z.enum(SUBJECT_IDS) });
+
+export interface CardSummary {
+  id: string;
+  subjectId: string;
+  priority: number;
+}
+
+type CardAnswerTotals = { cardId: string; attemptCount: number; correctCount: number };
+type CardActivity = { cardId: string; todayActivity: PlannerCard['todayActivity'] };
+type CardSchedule = { cardId: string } & Pick<PlannerCard, 'dueAt' | 'intervalDays' | 'reps'>;
+
+function indexByCardId<Row extends { cardId: string }>(rows: Row[]): Map<string, Row> {
+  return new Map(rows.map(row => [row.cardId, row]));
+}
+
+export async function listCatalogCards(database: Queryable): Promise<CardSummary[]> {
+  return database.select().from(activeCards);
+}
+
+async function listOwnCards(database: Queryable, userId: string): Promise<CardSummary[]> {
+  return (await listRecords(database, userId, 'ownCard')).flatMap(({ key, value }) => {
+    const { data } = ownCardSchema.safeParse(value);
+    return data ? [{ id: key, subjectId: data.subjectId, priority: OWN_CARD_PRIORITY }] : [];
+  });
+}
+
+async function getSuspendedCardIds(database: Queryable, userId: string): Promise<Set<string>> {
+  const suspensions = await listRecords(database, userId, 'suspension');
+  return new Set(suspensions.filter(({ value }) => value === true).map(({ key }) => key));
+}
+
+async function listSchedules(database: Queryable, userId: string): Promise<CardSchedule[]> {
+  const { cardId, dueAt, intervalDays, reps } = cardStates;
+  return database
+    .select({ cardId, dueAt, intervalDays, reps })
+    .from(cardStates)
+    .where(eq(cardStates.userId, userId));
+}
+
+async function listTodayActivity(
+  database: Queryable,
+  userId: string,
+  today: string,
+): Promise<CardActivity[]> {
+  const selfGradedLogs = sql`review_logs WHERE user_id = ${userId} AND NOT is_voided AND mode <> 'challenge'`;
+  // EXISTS skips the scan of the whole history on a day without reviews, as in the nightly run.
+  const { rows } = await database.execute<CardActivity>(sql`
+    SELECT card_id AS "cardId",
+      CASE WHEN min(local_date) = ${today} THEN 'introduced' ELSE 'reviewed' END AS "todayActivity"
+    FROM ${selfGradedLogs} AND EXISTS (SELECT FROM ${selfGradedLogs} AND local_date = ${today})
+    GROUP BY card_id
+    HAVING bool_or(local_date = ${today})`);
+  return rows;
+}
+
+async function listAnswerTotals(
+  database: Queryable,
+  userId: string,
+  today: string,
+  cards: CardSummary[],
+): Promise<AnswerTotals[]> {
+  const { rows } = await database.execute<CardAnswerTotals>(sql`
+    SELECT card_id AS "cardId", count(*)::integer AS "attemptCount",
+      count(*) FILTER (
+        WHERE CASE WHEN mode = 'challenge' THEN correct AND hints_used = 0 ELSE grade > 0 END
+      )::integer AS "correctCount"
+    FROM review_logs
+    WHERE user_id = ${userId} AND NOT is_voided
+      AND local_date BETWEEN ${addDays(today, 1 - WEAKNESS_WINDOW_DAYS)} AND ${today}
+    GROUP BY card_id`);
+  const totalsByCardId = indexByCardId(rows);
+  const totalsBySubject = new Map<string, AnswerTotals>();
+  for (const { id, subjectId } of cards) {
+    const totals = totalsBySubject.get(subjectId) ?? {
+      subjectId,
+      attemptCount: 0,
+      correctCount: 0,
+    };
+    totals.attemptCount += totalsByCardId.get(id)?.attemptCount ?? 0;
+    totals.correctCount += totalsByCardId.get(id)?.correctCount ?? 0;
+    totalsBySubject.set(subjectId, totals);
+  }
+  return [...totalsBySubject.values()];
+}
+
+/**
+ * Joins in memory: PostgreSQL estimates a user's rows from the average user, and then chooses
+ * nested loops that are quadratic for an active one.
+ */
+export async function loadLearnerData(
+  database: Queryable,
+  userId: string,
+  today: string,
+  catalogCards: CardSummary[],
+): Promise<Pick<PlannerInput, 'cards' | 'answerTotals'>> {
+  const allCards = [...catalogCards, ...(await listOwnCards(database, userId))];
+  const suspendedCardIds = await getSuspendedCardIds(database, userId);
+  const schedules = indexByCardId(await listSchedules(database, userId));
+  const activities = indexByCardId(await listTodayActivity(database, userId, today));
+  const cards = allCards
+    .filter(({ id }) => !suspendedCardIds.has(id))
+    .map(({ id, subjectId, priority }) => {
+      const { dueAt = null, intervalDays = 0, reps = 0 } = schedules.get(id) ?? {};
+      const todayActivity = activities.get(id)?.todayActivity ?? 'none';
+      return { subjectId, priority, dueAt, intervalDays, reps, todayActivity };
+    });
+  return { cards, answerTotals: await listAnswerTotals(database, userId, today, allCards) };
+}
