@@ -1,0 +1,79 @@
+import { uniqBy } from 'es-toolkit/array';
+import type { AnswerTotals } from '../domain/answerTotals';
+import type { LocalDate, LocalTime } from '../domain/calendar';
+import type { SubjectId } from '../domain/catalog';
+import type { SqlStatement } from '../types/database';
+import type { Database } from './database';
+
+export const TOTALS_COLUMNS = `total(review_count) AS reviewCount,
+  total(answer_count) AS answerCount, total(correct_count) AS correctCount,
+  total(ms_taken) AS msTaken`;
+
+export interface SubjectTotals extends AnswerTotals {
+  subjectId: SubjectId;
+}
+
+/** Recounts `hours` from the logs. Answers to cards that are not stored get subject_id ''. */
+export function buildStatisticsRefresh(hours: LocalTime[]): SqlStatement[] {
+  return uniqBy(hours, hour => `${hour.localDate} ${hour.localHour}`).flatMap(
+    ({ localDate, localHour }) => [
+      {
+        sql: 'DELETE FROM hourly_statistics WHERE local_date = ? AND local_hour = ?',
+        parameters: [localDate, localHour],
+      },
+      {
+        sql: `INSERT INTO hourly_statistics (local_date, local_hour, subject_id, review_count,
+            answer_count, correct_count, ms_taken)
+          SELECT local_date, local_hour, ifnull(subject_id, ''), sum(mode <> 'challenge'),
+            count(*), sum(NOT is_miss), sum(ms_taken)
+          FROM review_logs LEFT JOIN cards ON cards.id = card_id
+          WHERE local_date = ? AND local_hour = ? AND NOT is_voided
+          GROUP BY subject_id`,
+        parameters: [localDate, localHour],
+      },
+    ],
+  );
+}
+
+/** Both dates are inclusive. */
+export async function getTotals(
+  database: Database,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<AnswerTotals> {
+  const [totals] = await database.selectRows<AnswerTotals>(
+    `SELECT ${TOTALS_COLUMNS} FROM hourly_statistics WHERE local_date BETWEEN ? AND ?`,
+    [startDate, endDate],
+  );
+  return totals;
+}
+
+/** Both dates are inclusive. */
+export function listSubjectTotals(
+  database: Database,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<SubjectTotals[]> {
+  return database.selectRows(
+    `SELECT subject_id AS subjectId, ${TOTALS_COLUMNS} FROM hourly_statistics
+    WHERE local_date BETWEEN ? AND ? AND subject_id <> '' GROUP BY subject_id`,
+    [startDate, endDate],
+  );
+}
+
+/** Counts the consecutive dates with an answer that end today or yesterday. */
+export async function countStreakDays(database: Database, today: LocalDate): Promise<number> {
+  // The recursion starts at today, which adds to the count only if it has an answer.
+  const [{ dayCount }] = await database.selectRows<{ dayCount: number }>(
+    `WITH RECURSIVE streak (day) AS (
+      SELECT ?
+      UNION ALL
+      SELECT date(day, '-1 day') FROM streak
+      WHERE EXISTS (SELECT 1 FROM hourly_statistics WHERE local_date = date(day, '-1 day'))
+    )
+    SELECT count(*) AS dayCount FROM streak
+    WHERE EXISTS (SELECT 1 FROM hourly_statistics WHERE local_date = day)`,
+    [today],
+  );
+  return dayCount;
+}

@@ -1,0 +1,64 @@
+import type { LocalDate } from '../domain/calendar';
+import type { SubjectId } from '../domain/catalog';
+import type { NewCard } from '../domain/newCardOrder';
+import type { CardCounts } from '../domain/queue';
+import type { RetentionInput } from '../domain/retention';
+import type { Database } from './database';
+
+/** The SQL form of the scheduler's `isDue`, over `active_cards`. Parameter 1 must be today. */
+export const DUE_CONDITION = "(due_at <= ?1 OR scheduled_on > date(?1, '+1 day'))";
+
+export interface QueueCard extends NewCard {
+  subjectId: SubjectId;
+}
+
+const QUEUE_CARD_COLUMNS = 'id, theory_id AS theoryId, subject_id AS subjectId';
+
+export async function getCardCounts(database: Database, today: LocalDate): Promise<CardCounts> {
+  const [counts] = await database.selectRows<CardCounts>(
+    `SELECT total(${DUE_CONDITION}) AS dueCount,
+      total(due_at < ?1) AS backlogCount,
+      total(due_at = date(?1, '+1 day')) AS dueTomorrowCount,
+      total(due_at IS NULL) AS unseenCount,
+      total(first_reviewed_on = ?1) AS introducedTodayCount,
+      total(is_weak) AS weakCount
+    FROM active_cards WHERE NOT is_suspended`,
+    [today],
+  );
+  return counts;
+}
+
+/** Lists the most overdue first. */
+export function listDueCards(database: Database, today: LocalDate): Promise<QueueCard[]> {
+  return database.selectRows(
+    `SELECT ${QUEUE_CARD_COLUMNS} FROM active_cards
+    WHERE ${DUE_CONDITION} AND NOT is_suspended ORDER BY due_at, sort_index, id`,
+    [today],
+  );
+}
+
+export function listNewCards(database: Database): Promise<QueueCard[]> {
+  return database.selectRows(
+    `SELECT ${QUEUE_CARD_COLUMNS} FROM active_cards
+    WHERE due_at IS NULL AND NOT is_suspended ORDER BY sort_index, id`,
+  );
+}
+
+export async function listTheoryCardIds(database: Database, theoryId: string): Promise<string[]> {
+  const rows = await database.selectRows<{ id: string }>(
+    'SELECT id FROM active_cards WHERE theory_id = ? AND NOT is_suspended ORDER BY sort_index',
+    [theoryId],
+  );
+  return rows.map(row => row.id);
+}
+
+/** Groups the studied cards that share one memory strength. */
+export function listRetentionGroups(
+  database: Database,
+): Promise<(RetentionInput & { cardCount: number })[]> {
+  return database.selectRows(
+    `SELECT last_reviewed_on AS lastReviewedOn, interval_days AS intervalDays, count(*) AS cardCount
+    FROM active_cards WHERE due_at IS NOT NULL AND NOT is_suspended
+    GROUP BY last_reviewed_on, interval_days`,
+  );
+}

@@ -1,0 +1,53 @@
+import { isMiss, type ReviewLog } from '../domain/reviewLog';
+import type { SqlStatement } from '../types/database';
+import type { Database } from './database';
+import {
+  buildInserts,
+  buildListStatements,
+  selectAllRows,
+  type SqlRow,
+  type SyncStatus,
+} from './sql';
+
+export const LOG_COLUMNS = `id, card_id AS cardId, grade, mode, correct, hints_used AS hintsUsed,
+  ms_taken AS msTaken, at, local_date AS localDate, local_hour AS localHour,
+  is_voided AS isVoided, is_marked_weak AS isMarkedWeak`;
+
+export function parseLogRow(row: SqlRow<ReviewLog>): ReviewLog {
+  return {
+    ...row,
+    correct: row.correct === null ? null : Boolean(row.correct),
+    isVoided: Boolean(row.isVoided),
+    isMarkedWeak: Boolean(row.isMarkedWeak),
+  };
+}
+
+export function buildLogUpserts(logs: ReviewLog[], syncStatus: SyncStatus): SqlStatement[] {
+  const rows = logs.map(log => ({
+    id: log.id,
+    card_id: log.cardId,
+    grade: log.grade,
+    mode: log.mode,
+    correct: log.correct,
+    hints_used: log.hintsUsed,
+    ms_taken: log.msTaken,
+    at: log.at,
+    local_date: log.localDate,
+    local_hour: log.localHour,
+    is_voided: log.isVoided,
+    is_marked_weak: log.isMarkedWeak,
+    is_miss: isMiss(log),
+    sync_status: syncStatus,
+  }));
+  return buildInserts('review_logs', 'REPLACE', rows);
+}
+
+/** Lists all logs of `cardIds`, voided ones included, in no particular order. */
+export async function listCardLogs(database: Database, cardIds: string[]): Promise<ReviewLog[]> {
+  const queries = buildListStatements(
+    cardIds,
+    placeholders => `SELECT ${LOG_COLUMNS} FROM review_logs WHERE card_id IN ${placeholders}`,
+  );
+  const rows = await selectAllRows<SqlRow<ReviewLog>>(database, queries);
+  return rows.map(parseLogRow);
+}

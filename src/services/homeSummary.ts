@@ -1,0 +1,90 @@
+import { sumBy } from 'es-toolkit/math';
+import { listChallengeScores, type ChallengeScore } from '../database/challengeRunRepository';
+import { countStreakDays, getTotals } from '../database/hourlyStatisticsRepository';
+import { listRetentionGroups } from '../database/queueRepository';
+import type { AnswerTotals } from '../domain/answerTotals';
+import type { Language } from '../domain/catalog';
+import { countQueuedCards, limitQueueSize, type CardCounts, type QueueSize } from '../domain/queue';
+import type { Quota } from '../domain/quota';
+import { calculateMemoryStrength } from '../domain/retention';
+import { getToday } from './localTime';
+import { getQuota } from './quota';
+import { getQueueStatus } from './reviewQueue';
+import type { Services } from './services';
+import { getDailyTheory, type TheoryDetail } from './theories';
+
+export interface MemorySummary {
+  studiedCardCount: number;
+  /** From 0 to 1; null until a card has been studied. */
+  meanStrength: number | null;
+}
+
+export interface RoutineProgress {
+  isTheoryDone: boolean;
+  isChallengeDone: boolean;
+  isReviewDone: boolean;
+}
+
+export interface HomeSummary {
+  cardCounts: CardCounts;
+  quota: Quota;
+  /** Cut to the remaining quota. */
+  queueSize: QueueSize;
+  routine: RoutineProgress;
+  dailyTheory: TheoryDetail | null;
+  /** Today's best run that has an answer. */
+  bestChallengeScore: ChallengeScore | null;
+  todayTotals: AnswerTotals;
+  streakDays: number;
+  memory: MemorySummary;
+}
+
+async function getMemorySummary({ database, clock }: Services): Promise<MemorySummary> {
+  const today = getToday(clock);
+  const groups = await listRetentionGroups(database);
+  const studiedCardCount = sumBy(groups, group => group.cardCount);
+  const totalStrength = sumBy(
+    groups,
+    group => group.cardCount * calculateMemoryStrength(group, today),
+  );
+  return {
+    studiedCardCount,
+    meanStrength: studiedCardCount === 0 ? null : totalStrength / studiedCardCount,
+  };
+}
+
+export function getStreakDays({ database, clock }: Services): Promise<number> {
+  return countStreakDays(database, getToday(clock));
+}
+
+export async function getHomeSummary(services: Services, language: Language): Promise<HomeSummary> {
+  const today = getToday(services.clock);
+  const [queueStatus, quota, dailyTheory, challengeScores, todayTotals, streakDays, memory] =
+    await Promise.all([
+      getQueueStatus(services),
+      getQuota(services),
+      getDailyTheory(services, language),
+      listChallengeScores(services.database, today),
+      getTotals(services.database, today, today),
+      getStreakDays(services),
+      getMemorySummary(services),
+    ]);
+  const bestChallengeScore = challengeScores.find(score => score.answeredCount > 0) ?? null;
+  const queueSize = limitQueueSize(queueStatus.queueSize, quota.remainingCardCount);
+  const routine = {
+    isTheoryDone: dailyTheory?.lastReadOn === today,
+    isChallengeDone: bestChallengeScore !== null,
+    isReviewDone: countQueuedCards(queueSize) === 0,
+  };
+  return {
+    cardCounts: queueStatus.cardCounts,
+    quota,
+    queueSize,
+    routine,
+    dailyTheory,
+    bestChallengeScore,
+    todayTotals,
+    streakDays,
+    memory,
+  };
+}

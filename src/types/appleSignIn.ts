@@ -1,0 +1,8 @@
+export interface AppleSignIn {
+  isSupported: boolean;
+  /**
+   * Resolves to Apple's identity token, whose `nonce` claim is the SHA-256 hex digest of `nonce`,
+   * or to null when the user cancels.
+   */
+  requestIdentityToken(nonce: string): Promise<string | null>;
+}
