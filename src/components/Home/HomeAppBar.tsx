@@ -1,0 +1,44 @@
+import Flame from 'lucide-react-native/icons/flame';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { countDaysBetween } from '../../domain/calendar';
+import { useProfile, useToday } from '../../store/learnerStore';
+import { layout } from '../../theme/layout';
+import { SIZES } from '../../theme/tokens';
+import { Artwork } from '../Artwork';
+import { Badge } from '../Badge';
+import { ExamCountdownBadge } from '../ExamCountdownBadge';
+import { Wordmark } from '../Wordmark';
+
+const MIN_WORDMARK_WIDTH = 375;
+
+/** `streakDays` is undefined while Home loads. */
+export function HomeAppBar({ streakDays }: { streakDays: number | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const today = useToday();
+  const { examDate } = useProfile();
+  const hasCountdown = examDate !== null && examDate >= today;
+  const isWordmarkShown = !hasCountdown || width / fontScale >= MIN_WORDMARK_WIDTH;
+  return (
+    <View style={[layout.spreadRow, styles.bar]}>
+      {isWordmarkShown ? <Wordmark /> : <Artwork name="logo" width={34} height={34} />}
+      <View style={layout.row}>
+        {streakDays !== undefined && (
+          <Badge
+            isLarge
+            tone="surface"
+            icon={Flame}
+            iconTone="warning"
+            label={t('common.dayCount', { count: streakDays })}
+            accessibilityLabel={t('home.streak', { count: streakDays })}
+          />
+        )}
+        {hasCountdown && <ExamCountdownBadge dayCount={countDaysBetween(today, examDate)} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { minHeight: SIZES.appBar, alignContent: 'center' } });

@@ -1,0 +1,73 @@
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BACKLOG_LIMIT, countQueuedCards, estimateReviewMinutes } from '../../domain/queue';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { HomeSummary } from '../../services/homeSummary';
+import { layout } from '../../theme/layout';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { SurfaceCard } from '../SurfaceCard';
+import { HeroHeadline } from './HeroHeadline';
+import { QuotaLine } from './QuotaLine';
+
+interface QueueHeroProps {
+  summary: HomeSummary;
+  onStartReview: () => void;
+}
+
+export function QueueHero({ summary, onStartReview }: QueueHeroProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { dueCount, newCount, areNewCardsPaused } = summary.queueSize;
+  const count = countQueuedCards(summary.queueSize);
+  const isMixed = dueCount > 0 && newCount > 0;
+  const beyondQuotaCount = summary.cardCounts.dueCount - dueCount;
+  const notes = [
+    isMixed && t('home.queue.breakdown', { dueCount, newCount }),
+    beyondQuotaCount > 0 && t('home.queue.beyondQuota', { count: beyondQuotaCount }),
+    areNewCardsPaused && t('home.queue.newCardsPaused', { count: BACKLOG_LIMIT }),
+  ].filter(Boolean);
+
+  return (
+    <SurfaceCard variant="hero">
+      <HeroHeadline artwork="deck">
+        <View accessible style={styles.count}>
+          <AppText variant="display" color="textOnInverse">
+            {formatNumber(count)}
+          </AppText>
+          <AppText variant="heading" color="textOnInverse">
+            {isMixed
+              ? t('home.queue.mixedUnit')
+              : t(dueCount > 0 ? 'home.queue.dueUnit' : 'home.queue.newUnit', { count })}
+          </AppText>
+        </View>
+      </HeroHeadline>
+      {notes.length > 0 && (
+        <AppText variant="footnote" color="textOnInverse">
+          {notes.join(' ')}
+        </AppText>
+      )}
+      <View style={layout.spreadRow}>
+        <QuotaLine quota={summary.quota} />
+        {summary.quota.tier !== 'free' && (
+          <AppText variant="footnote" color="textOnInverseMuted">
+            {t('home.queue.estimate', { count: estimateReviewMinutes(count) })}
+          </AppText>
+        )}
+      </View>
+      <Button
+        variant="accent"
+        icon={Play}
+        isIconFilled
+        label={t('home.queue.start')}
+        onPress={onStartReview}
+      />
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+});

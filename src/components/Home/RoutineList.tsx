@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import Check from 'lucide-react-native/icons/check';
+import Moon from 'lucide-react-native/icons/moon';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FREE_CHALLENGES_PER_DAY } from '../../domain/quota';
+import { describeReviewEffort } from '../../i18n/descriptions';
+import type { HomeSummary } from '../../services/homeSummary';
+import { ListCard } from '../ListCard';
+import { ListRow } from '../ListRow';
+import { SectionHeader } from '../SectionHeader';
+import { StatusIcon } from '../StatusIcon';
+
+function describeChallenge(t: TFunction, { quota, bestChallengeScore }: HomeSummary): string {
+  if (quota.tier === 'free') {
+    return t('home.routine.challengesLeft', {
+      count: quota.remainingChallengeCount,
+      total: FREE_CHALLENGES_PER_DAY,
+    });
+  }
+  return bestChallengeScore
+    ? t('home.routine.challengeScore', { ...bestChallengeScore })
+    : t('home.routine.challengeUnlimited');
+}
+
+function describeReview(t: TFunction, { cardCounts, queueSize, todayTotals }: HomeSummary): string {
+  if (queueSize.newCount > 0) {
+    return t('home.queue.breakdown', { ...queueSize });
+  }
+  return cardCounts.dueCount === 0 && todayTotals.reviewCount > 0
+    ? describeReviewEffort(t, todayTotals.reviewCount, todayTotals.msTaken)
+    : t('home.routine.reviewDue', { count: cardCounts.dueCount });
+}
+
+interface RoutineListProps {
+  summary: HomeSummary;
+  onStartReview: () => void;
+}
+
+export function RoutineList({ summary, onStartReview }: RoutineListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dailyTheory, routine } = summary;
+  const completionFlags = Object.values(routine);
+  const doneIcon = <StatusIcon icon={Check} tone="success" label={t('home.routine.completed')} />;
+  return (
+    <>
+      <SectionHeader
+        title={t('home.routine.title')}
+        detail={t('home.routine.progress', {
+          doneCount: completionFlags.filter(Boolean).length,
+          total: completionFlags.length,
+        })}
+      />
+      <ListCard>
+        {dailyTheory && (
+          <ListRow
+            icon={Sunrise}
+            tone="warning"
+            title={t('home.routine.theory')}
+            subtitle={dailyTheory.title}
+            trailing={routine.isTheoryDone ? doneIcon : undefined}
+            onPress={() =>
+              navigation.navigate('Theory', { theoryId: dailyTheory.id, source: 'daily' })
+            }
+          />
+        )}
+        <ListRow
+          icon={Timer}
+          tone="accentSubtle"
+          title={t('home.routine.challenge')}
+          subtitle={describeChallenge(t, summary)}
+          trailing={routine.isChallengeDone ? doneIcon : undefined}
+        />
+        <ListRow
+          icon={Moon}
+          tone="info"
+          title={t('home.routine.review')}
+          subtitle={describeReview(t, summary)}
+          trailing={routine.isReviewDone ? doneIcon : undefined}
+          onPress={onStartReview}
+        />
+      </ListCard>
+    </>
+  );
+}

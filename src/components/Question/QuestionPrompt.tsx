@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BLANK_MARKER, type Card } from '../../domain/catalog';
+import { createStyleHook } from '../../theme/theme';
+import { AppText } from '../AppText';
+
+const MAX_LARGE_PROMPT_LENGTH = 90;
+// No-break spaces keep the highlighted gap on one line.
+const BLANK_PADDING = '\u00A0'.repeat(4);
+
+export function QuestionPrompt({ card }: { card: Card }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { type, prompt } = card;
+  const [textBeforeBlank, textAfterBlank] = prompt.split(BLANK_MARKER);
+  return (
+    <View style={styles.container}>
+      {type === 'compare' && (
+        <AppText variant="label" color="textMuted">
+          {t('question.comparePrompt')}
+        </AppText>
+      )}
+      {type === 'blank' ? (
+        <AppText
+          role="heading"
+          variant="title"
+          aria-label={prompt.replace(BLANK_MARKER, ` (${t('question.blank')}) `)}
+        >
+          {textBeforeBlank}
+          <AppText
+            variant="title"
+            color="textOnAccentSubtle"
+            style={styles.blank}
+          >{`${BLANK_PADDING}?${BLANK_PADDING}`}</AppText>
+          {textAfterBlank}
+        </AppText>
+      ) : (
+        <AppText
+          role="heading"
+          variant={
+            type === 'flash' && prompt.length <= MAX_LARGE_PROMPT_LENGTH ? 'prompt' : 'title'
+          }
+        >
+          {prompt}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  container: { flexGrow: 1, justifyContent: 'center', gap: 8 },
+  blank: { backgroundColor: colors.accentSubtle, textDecorationLine: 'underline' },
+}));

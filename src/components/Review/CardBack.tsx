@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import type { CardAttempt } from '../../store/reviewStore';
+import { useAppTheme } from '../../theme/theme';
+import type { TextVariant } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Divider } from '../Divider';
+import { InlineBanner } from '../InlineBanner';
+import { ListRow } from '../ListRow';
+import { Flashcard } from './Flashcard';
+
+function selectAnswerVariant(answer: string): TextVariant {
+  if (answer.length <= 40) {
+    return 'titleLarge';
+  }
+  return answer.length <= 110 ? 'title' : 'heading';
+}
+
+export function CardBack({ attempt }: { attempt: CardAttempt }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const { card, hintsUsed, response } = attempt;
+  const { theoryId } = card;
+  return (
+    <Flashcard
+      subjectId={card.subjectId}
+      status={
+        hintsUsed > 0 && (
+          <Badge
+            tone="accentSubtle"
+            icon={Lightbulb}
+            label={t('review.hintsUsed', { count: hintsUsed })}
+          />
+        )
+      }
+    >
+      <AppText color="textMuted">{card.prompt}</AppText>
+      {response === null && <Divider />}
+      {response?.isCorrect === true && (
+        <InlineBanner tone="success" icon={CircleCheck} title={t('question.correct')} message="" />
+      )}
+      {response?.isCorrect === false && (
+        <InlineBanner
+          tone="danger"
+          icon={CircleX}
+          title={t('question.incorrect')}
+          message={t('question.yourAnswer', { answer: response.text })}
+        />
+      )}
+      <View style={styles.body}>
+        <View style={styles.answer}>
+          <AppText role="heading" variant={selectAnswerVariant(card.answer)}>
+            {card.answer}
+          </AppText>
+          <View aria-hidden style={styles.underline}>
+            <Svg width="100%" height={12} viewBox="0 0 200 12" preserveAspectRatio="none">
+              <Path
+                d="M3 9Q110 0 197 7"
+                fill="none"
+                stroke={colors.accent}
+                strokeWidth={5}
+                strokeLinecap="round"
+              />
+            </Svg>
+          </View>
+        </View>
+        {card.explanation !== '' && <AppText>{card.explanation}</AppText>}
+      </View>
+      {theoryId !== null && (
+        <ListRow
+          isFilled
+          icon={BookOpen}
+          title={t('review.readTheory')}
+          onPress={() => navigation.navigate('Theory', { theoryId, source: 'review' })}
+        />
+      )}
+    </Flashcard>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, justifyContent: 'center', gap: 12 },
+  answer: { alignSelf: 'flex-start', maxWidth: '100%', paddingBottom: 14 },
+  underline: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+});

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SubjectId } from '../../domain/catalog';
+import { SUBJECT_ICONS } from '../../theme/subjectIcons';
+import { Badge } from '../Badge';
+
+export function SubjectBadge({ subjectId }: { subjectId: SubjectId }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Badge
+      label={t(`common.subjects.${subjectId}`)}
+      tone={subjectId}
+      icon={SUBJECT_ICONS[subjectId]}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { layout } from '../../theme/layout';
+import { AppText } from '../AppText';
+import { Artwork } from '../Artwork';
+
+export function Wordmark(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.row}>
+      <Artwork name="logo" width={34} height={34} />
+      <AppText role="heading" variant="title" weight="extraBold" maxFontSizeMultiplier={1}>
+        {t('common.appName')}
+      </AppText>
+    </View>
+  );
+}

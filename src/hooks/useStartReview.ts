@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { ReviewMode } from '../domain/reviewLog';
+import { getQuota } from '../services/quota';
+import type { Services } from '../services/services';
+import { showSnackbar } from '../store/snackbarStore';
+import { useLocalMutation } from './queries/useLocalMutation';
+
+export interface ReviewRequest {
+  mode: ReviewMode;
+  listCardIds: (services: Services) => string[] | Promise<string[]>;
+}
+
+/** Returns a function that opens a review cut to the remaining quota, or else the paywall. */
+export function useStartReview(): (request: ReviewRequest) => void {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { mutate } = useLocalMutation(async (services, { mode, listCardIds }: ReviewRequest) => {
+    const { remainingCardCount } = await getQuota(services);
+    if (remainingCardCount === 0) {
+      navigation.navigate('Paywall', { reason: 'cardQuota' });
+      return;
+    }
+    const cardIds = (await listCardIds(services)).slice(0, remainingCardCount);
+    if (cardIds.length === 0) {
+      showSnackbar(t('review.noCards'));
+      return;
+    }
+    navigation.navigate('Review', { mode, cardIds });
+  });
+  return mutate;
+}

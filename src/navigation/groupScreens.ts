@@ -1,0 +1,3 @@
+export const GROUP_TABS = {};
+
+export const GROUP_SCREENS = {};

@@ -1,0 +1,3 @@
+export const LIBRARY_TABS = {};
+
+export const LIBRARY_SCREENS = {};

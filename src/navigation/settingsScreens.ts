@@ -1,0 +1,3 @@
+export const SETTINGS_TABS = {};
+
+export const SETTINGS_SCREENS = {};

@@ -1,0 +1,3 @@
+export const STATS_TABS = {};
+
+export const STATS_SCREENS = {};

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DoneHero } from '../components/Home/DoneHero';
+import { HomeAppBar } from '../components/Home/HomeAppBar';
+import { MemoryStrengthCard } from '../components/Home/MemoryStrengthCard';
+import { QueueHero } from '../components/Home/QueueHero';
+import { RoutineList } from '../components/Home/RoutineList';
+import { PlaceholderCard, PlaceholderList } from '../components/LoadingPlaceholder';
+import { OfflineBanner } from '../components/OfflineBanner';
+import { QueryView } from '../components/QueryView';
+import { ScreenContainer, ScreenScroll } from '../components/Screen';
+import { countQueuedCards, EXTRA_NEW_CARD_COUNT } from '../domain/queue';
+import { useHomeSummary } from '../hooks/queries/useHomeSummary';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useStartReview } from '../hooks/useStartReview';
+import { listDailyCardIds, listNewCardIds } from '../services/reviewQueue';
+
+const PLACEHOLDER = (
+  <>
+    <PlaceholderCard bodyHeight={156} />
+    <PlaceholderList rowCount={3} />
+    <PlaceholderList rowCount={1} />
+  </>
+);
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const summaryQuery = useHomeSummary();
+  const startReview = useStartReview();
+  const startDailyReview = (): void =>
+    startReview({ mode: 'review', listCardIds: listDailyCardIds });
+  const startExtraReview = (): void =>
+    startReview({
+      mode: 'review',
+      listCardIds: services => listNewCardIds(services, EXTRA_NEW_CARD_COUNT),
+    });
+
+  return (
+    <ScreenContainer header={<HomeAppBar streakDays={summaryQuery.data?.streakDays} />}>
+      <ScreenScroll>
+        {!isOnline && <OfflineBanner message={t('home.offlineMessage')} />}
+        <QueryView query={summaryQuery} placeholder={PLACEHOLDER}>
+          {summary => (
+            <>
+              {countQueuedCards(summary.queueSize) > 0 ? (
+                <QueueHero summary={summary} onStartReview={startDailyReview} />
+              ) : (
+                <DoneHero summary={summary} onLearnMore={startExtraReview} />
+              )}
+              <RoutineList summary={summary} onStartReview={startDailyReview} />
+              <MemoryStrengthCard memory={summary.memory} />
+            </>
+          )}
+        </QueryView>
+      </ScreenScroll>
+    </ScreenContainer>
+  );
+}

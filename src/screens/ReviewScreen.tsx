@@ -1,0 +1,81 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { ErrorView } from '../components/ErrorView';
+import { LoadingPlaceholder, PlaceholderCard } from '../components/LoadingPlaceholder';
+import { ReviewCard } from '../components/Review/ReviewCard';
+import { ReviewFooter } from '../components/Review/ReviewFooter';
+import { ReviewSummaryView } from '../components/Review/ReviewSummaryView';
+import { SessionBar } from '../components/Review/SessionBar';
+import { ScreenContainer, ScreenScroll } from '../components/Screen';
+import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useLanguage } from '../hooks/useLanguage';
+import { useServices } from '../hooks/useServices';
+import { useLearnerStore } from '../store/learnerStore';
+import { createReviewStore, type ReviewOptions } from '../store/reviewStore';
+
+export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): ReactElement {
+  const navigation = useNavigation();
+  const services = useServices();
+  const language = useLanguage();
+  const [store] = useState(() => createReviewStore(services, route.params, language));
+  const review = useStore(store);
+  const isQuotaReached = useLearnerStore(state => state.quota.remainingCardCount === 0);
+  const { attempt, isFinished } = review;
+  const cardCount = route.params.cardIds.length;
+  const isGraded = route.params.mode !== 'ungraded';
+  const hasGrades = review.gradedAttempts.length > 0;
+
+  function exitReview(): void {
+    if (isGraded && isQuotaReached) {
+      navigation.dispatch(StackActions.replace('Paywall', { reason: 'cardQuota' }));
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  useEffect(() => {
+    store.getState().showNextCard();
+  }, [store]);
+
+  const exitWithoutSummary = useEffectEvent(exitReview);
+  useEffect(() => {
+    if (isFinished && !hasGrades) {
+      exitWithoutSummary();
+    }
+  }, [isFinished, hasGrades]);
+
+  useHardwareBack(isFinished ? exitReview : review.finishReview);
+
+  if (isFinished && hasGrades) {
+    return <ReviewSummaryView review={review} cardCount={cardCount} onDone={exitReview} />;
+  }
+  return (
+    <ScreenContainer
+      header={
+        <SessionBar
+          cardIndex={attempt?.cardIndex ?? 0}
+          cardCount={cardCount}
+          canUndo={hasGrades}
+          onUndo={review.undoGrade}
+          onClose={review.finishReview}
+        />
+      }
+      footer={attempt && <ReviewFooter review={review} attempt={attempt} isGraded={isGraded} />}
+    >
+      {attempt ? (
+        <ReviewCard key={`${attempt.id}:${attempt.isRevealed}`} review={review} attempt={attempt} />
+      ) : (
+        <ScreenScroll>
+          {review.retryFailedStep ? (
+            <ErrorView onRetry={review.retryFailedStep} />
+          ) : (
+            <LoadingPlaceholder>
+              <PlaceholderCard bodyHeight={440} />
+            </LoadingPlaceholder>
+          )}
+        </ScreenScroll>
+      )}
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Artwork } from '../components/Artwork';
+import { ScreenContainer } from '../components/Screen';
+import { layout } from '../theme/layout';
+
+/** Continues the native launch screen while local storage opens. */
+export function StartupScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenContainer>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('common.loading')}
+        style={[layout.fill, layout.center]}
+      >
+        <Artwork name="logo" width={96} height={96} />
+      </View>
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ExamDatePicker } from '../../components/ExamDatePicker';
+import { OnboardingStep } from '../../components/Onboarding/OnboardingStep';
+import type { LocalDate } from '../../domain/calendar';
+import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
+import { updateProfile } from '../../services/profile';
+import { useProfile } from '../../store/learnerStore';
+
+export function ExamDateStepScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [selectedDate, setSelectedDate] = useState(useProfile().examDate);
+  const profileUpdate = useLocalMutation(updateProfile);
+  const submitExamDate = (examDate: LocalDate | null): void =>
+    profileUpdate.mutate({ examDate }, { onSuccess: () => navigation.navigate('SubjectsStep') });
+
+  return (
+    <OnboardingStep
+      stepNumber={1}
+      title={t('onboarding.examDate.title')}
+      description={t('onboarding.examDate.description')}
+      onSkip={() => submitExamDate(null)}
+      footer={<Button label={t('common.continue')} onPress={() => submitExamDate(selectedDate)} />}
+    >
+      <ExamDatePicker examDate={selectedDate} onChange={setSelectedDate} />
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import InfinityIcon from 'lucide-react-native/icons/infinity';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Artwork } from '../../components/Artwork';
+import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
+import { ScreenContainer, ScreenScroll } from '../../components/Screen';
+import { Wordmark } from '../../components/Wordmark';
+import { useSetting } from '../../hooks/useSetting';
+import { layout } from '../../theme/layout';
+import { SIZES } from '../../theme/tokens';
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isTrialAvailable = useSetting('trialStartedAt') === null;
+  return (
+    <ScreenContainer
+      header={
+        <View style={styles.header}>
+          <Wordmark />
+        </View>
+      }
+      footer={
+        <Button
+          label={t('onboarding.welcome.start')}
+          onPress={() => navigation.navigate('ExamDateStep')}
+        />
+      }
+    >
+      <ScreenScroll>
+        <View style={styles.artwork}>
+          <View style={StyleSheet.absoluteFill}>
+            <Artwork name="welcome" width="100%" height="100%" />
+          </View>
+        </View>
+        <AppText role="heading" variant="headline">
+          {t('onboarding.welcome.title')}
+        </AppText>
+        <AppText color="textMuted">{t('onboarding.welcome.description')}</AppText>
+        <View style={[layout.row, styles.offer]}>
+          <IconTile isRound icon={InfinityIcon} tone="accent" size={28} />
+          <AppText variant="label" style={layout.fill}>
+            {t(isTrialAvailable ? 'onboarding.welcome.trial' : 'onboarding.welcome.free')}
+          </AppText>
+        </View>
+      </ScreenScroll>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: SIZES.appBar, justifyContent: 'center' },
+  artwork: { flexGrow: 1, minHeight: 120 },
+  offer: { marginVertical: 6 },
+});
