@@ -1,0 +1,19 @@
+import { configure, render } from '@testing-library/react-native';
+import { App } from '../../App';
+import { completeOnboarding } from '../../src/services/onboarding';
+import { createTestServices } from './services';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+/** Renders the whole app at Home with React Native's own components, and returns its services. */
+export async function renderApp(options = {}) {
+  const services = await createTestServices(options);
+  await completeOnboarding(services);
+  render(<App services={services} initialMetrics={PHONE_METRICS} />);
+  return services;
+}

@@ -1,0 +1,65 @@
+import { createStore, promisifyRequest, set, values } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import type { SqlStatement } from '../../src/types/database';
+import { createSqlJsConnection, type SqlJsConnection } from '../standIns/sqlConnection';
+
+const MAX_JOURNAL_LENGTH = 500;
+const MAX_JOURNAL_PARAMETER_COUNT = 25_000;
+
+// Key 0 holds a snapshot of the database. The keys from 1 hold the batches committed since, which
+// keeps the cost of a commit independent of the database's size.
+const store = createStore('chalkdeck-preview', 'database');
+
+export interface PersistentConnection extends SqlJsConnection {
+  /** Stops storing commits, so that the stored database can be replaced. */
+  close(): void;
+}
+
+export function replaceStoredDatabase(snapshot: Uint8Array | null): Promise<void> {
+  return store('readwrite', objectStore => {
+    objectStore.clear();
+    objectStore.put(snapshot, 0);
+    return promisifyRequest(objectStore.transaction);
+  });
+}
+
+export async function openPersistentConnection(): Promise<PersistentConnection> {
+  const [sqlJs, [snapshot, ...journal]] = await Promise.all([
+    initSqlJs({ locateFile: () => wasmUrl }),
+    values(store),
+  ]);
+  if (snapshot === undefined) {
+    await replaceStoredDatabase(null);
+  }
+  const database = new sqlJs.Database(snapshot);
+  const connection = createSqlJsConnection(database);
+  for (const statements of journal) {
+    await connection.executeBatch(statements);
+  }
+  let journalLength = journal.length;
+  let isClosed = false;
+
+  function storeBatch(statements: SqlStatement[]): Promise<void> {
+    const parameterCount = statements.flatMap(statement => statement.parameters ?? []).length;
+    if (journalLength >= MAX_JOURNAL_LENGTH || parameterCount > MAX_JOURNAL_PARAMETER_COUNT) {
+      journalLength = 0;
+      return replaceStoredDatabase(database.export());
+    }
+    journalLength += 1;
+    return set(journalLength, statements, store);
+  }
+
+  return {
+    ...connection,
+    async executeBatch(statements) {
+      await connection.executeBatch(statements);
+      if (!isClosed) {
+        await storeBatch(statements);
+      }
+    },
+    close() {
+      isClosed = true;
+    },
+  };
+}

@@ -1,0 +1,8 @@
+const MIN_CONTROL_PANEL_WIDTH = 800;
+
+// A wide window shows the control panel, which loads this page again in a phone-sized frame.
+if (window.innerWidth >= MIN_CONTROL_PANEL_WIDTH) {
+  import('./controlPanel/main');
+} else {
+  import('./main');
+}

@@ -1,0 +1,19 @@
+import { test as base, expect } from '@playwright/test';
+import { AppDriver } from './appDriver';
+
+export { expect };
+
+export const test = base.extend<{ app: AppDriver; secondApp: AppDriver }>({
+  app: async ({ page }, provide) => {
+    const pageErrors = [];
+    page.on('pageerror', error => pageErrors.push(error.stack));
+    await provide(new AppDriver(page));
+    expect(pageErrors).toEqual([]);
+  },
+  /** Another device, with its own storage. */
+  secondApp: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await provide(new AppDriver(await context.newPage()));
+    await context.close();
+  },
+});
