@@ -1,1 +1,7 @@
-export const CHALLENGE_SCREENS = {};
+import { ChallengeSetupScreen } from '../screens/challenge/ChallengeSetupScreen';
+import { WeakCardsScreen } from '../screens/challenge/WeakCardsScreen';
+
+export const CHALLENGE_SCREENS = {
+  ChallengeSetup: ChallengeSetupScreen,
+  WeakCards: WeakCardsScreen,
+} as const;
