@@ -10,5 +10,5 @@ declare global {
 }
 
 window.preview = await createPreviewServices();
+window.parent.dispatchEvent(new Event('previewready'));
 createRoot(document.getElementById('root')!).render(<App services={window.preview} />);
-window.frameElement?.dispatchEvent(new Event('previewready'));

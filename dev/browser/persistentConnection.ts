@@ -11,6 +11,8 @@ const MAX_JOURNAL_PARAMETER_COUNT = 25_000;
 // keeps the cost of a commit independent of the database's size.
 const store = createStore('chalkdeck-preview', 'database');
 
+const loadSqlJs = (): ReturnType<typeof initSqlJs> => initSqlJs({ locateFile: () => wasmUrl });
+
 export interface PersistentConnection extends SqlJsConnection {
   /** Stops storing commits, so that the stored database can be replaced. */
   close(): void;
@@ -24,11 +26,17 @@ export function replaceStoredDatabase(snapshot: Uint8Array | null): Promise<void
   });
 }
 
+/** Returns the bytes of a new database after `populate` has written to it. */
+export async function createSnapshot(
+  populate: (connection: SqlJsConnection) => Promise<void>,
+): Promise<Uint8Array> {
+  const database = new (await loadSqlJs()).Database();
+  await populate(createSqlJsConnection(database));
+  return database.export();
+}
+
 export async function openPersistentConnection(): Promise<PersistentConnection> {
-  const [sqlJs, [snapshot, ...journal]] = await Promise.all([
-    initSqlJs({ locateFile: () => wasmUrl }),
-    values(store),
-  ]);
+  const [sqlJs, [snapshot, ...journal]] = await Promise.all([loadSqlJs(), values(store)]);
   if (snapshot === undefined) {
     await replaceStoredDatabase(null);
   }

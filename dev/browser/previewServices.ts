@@ -1,8 +1,16 @@
 import { bundledCatalogSeed } from '../../src/assets/catalog';
+import { createDatabase } from '../../src/database/database';
+import { migrateDatabase } from '../../src/database/migrations';
+import { importCatalogSeed } from '../../src/services/catalogImport';
+import { loadSettingsStore, type DeviceSettings } from '../../src/services/deviceSettings';
+import { getTimestamp } from '../../src/services/localTime';
 import type { KeyValueStorage } from '../../src/types/device';
+import type { SampleLearner } from '../sampleLearners/learners';
+import { storeSampleLearner } from '../sampleLearners/storeSampleLearner';
 import { createStandIns, type StandIns } from '../standIns';
 import { createAdjustableClock } from '../standIns/clock';
 import {
+  createSnapshot,
   openPersistentConnection,
   replaceStoredDatabase,
   type PersistentConnection,
@@ -14,6 +22,8 @@ export interface PreviewServices extends StandIns {
   sqlConnection: PersistentConnection;
   /** Erases the device's data. Reload the page afterwards. */
   resetDevice(): Promise<void>;
+  /** Replaces the device's data and keeps its clock. Reload the page afterwards. */
+  loadSampleLearner(learner: SampleLearner): Promise<void>;
 }
 
 function createLocalStorage(prefix: string): KeyValueStorage {
@@ -52,15 +62,35 @@ export async function createPreviewServices(): Promise<PreviewServices> {
     standIns.lifecycle.setForeground(!document.hidden),
   );
 
+  const settingsStorage = createLocalStorage('settings');
+
+  async function resetDevice(snapshot: Uint8Array | null = null): Promise<void> {
+    // The running app must not reach the server or the storage before the page reloads.
+    standIns.network.setOnline(false);
+    sqlConnection.close();
+    await replaceStoredDatabase(snapshot);
+    localStorage.clear();
+  }
+
+  async function loadSampleLearner(learner: SampleLearner): Promise<void> {
+    const settings: Partial<DeviceSettings> = {};
+    const snapshot = await createSnapshot(async connection => {
+      await migrateDatabase(connection);
+      const database = createDatabase(connection);
+      await importCatalogSeed(database, bundledCatalogSeed);
+      Object.assign(settings, await storeSampleLearner({ ...standIns, database }, learner));
+    });
+    await resetDevice(snapshot);
+    clock.setTime(getTimestamp(clock));
+    await (await loadSettingsStore(settingsStorage)).updateSettings(settings);
+  }
+
   return {
     ...standIns,
     sqlConnection,
     secureStorage: createLocalStorage('keychain'),
-    settingsStorage: createLocalStorage('settings'),
-    async resetDevice() {
-      sqlConnection.close();
-      localStorage.clear();
-      await replaceStoredDatabase(null);
-    },
+    settingsStorage,
+    resetDevice,
+    loadSampleLearner,
   };
 }

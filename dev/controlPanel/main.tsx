@@ -17,8 +17,9 @@ function ControlPanel(): ReactElement {
   const reloadApp = (): void => frameRef.current?.contentWindow?.location.reload();
 
   useEffect(() => {
-    const frame = frameRef.current;
-    frame?.addEventListener('previewready', () => setPreview(frame.contentWindow?.preview));
+    window.addEventListener('previewready', () =>
+      setPreview(frameRef.current?.contentWindow?.preview),
+    );
     const intervalId = setInterval(refreshPanel, POLL_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, []);

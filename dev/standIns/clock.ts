@@ -39,7 +39,8 @@ export function createAdjustableClock(options: AdjustableClockOptions): Adjustab
   return {
     getEpochMs,
     getMonotonicMs: () => options.getBaseMonotonicMs() + monotonicOffsetMs,
-    getUtcOffsetMinutes: () => calculateUtcOffsetMinutes(getEpochMs(), currentTimeZone),
+    getUtcOffsetMinutes: (epochMs = getEpochMs()) =>
+      calculateUtcOffsetMinutes(epochMs, currentTimeZone),
     getTimeZone: () => currentTimeZone,
     advanceTime(durationMs) {
       monotonicOffsetMs += durationMs;

@@ -50,16 +50,16 @@ test('Home states', async ({ app, page }) => {
 });
 
 test('Home loading', async ({ app, page }) => {
-  await page.addInitScript(() => {
-    Object.defineProperty(window, 'preview', {
-      configurable: true,
-      set(value) {
-        value.sqlConnection.pauseStatements('FROM active_cards');
-        Object.defineProperty(window, 'preview', { value });
-      },
-    });
-  });
+  await app.pauseQueriesAtLaunch('FROM active_cards');
   await app.launchOnboarded();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'home-loading');
 });
+
+for (const learner of ['dayTen', 'sixMonths', 'examNextWeek']) {
+  test(`Home of the sample learner ${learner}`, async ({ app, page }) => {
+    await app.launchSampleLearner(learner);
+    await expect(app.getButton('Morning theory')).toBeVisible();
+    await captureScreen(page, `home-${learner}`);
+  });
+}

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { SAMPLE_LEARNERS } from '../../dev/sampleLearners/learners';
 
 /** A Wednesday. */
 export const DEFAULT_TIME = '2027-09-08T09:41:00+09:00';
@@ -46,6 +47,43 @@ export class AppDriver {
     );
     await this.launch(time);
     await expect(this.page.getByRole('tablist')).toBeVisible();
+  }
+
+  /** Opens Home with a generated history. `learner` is a name in SAMPLE_LEARNERS, or its options. */
+  async launchSampleLearner(
+    learner,
+    { time = DEFAULT_TIME, isPremium = false, isOnline = true } = {},
+  ) {
+    await this.pauseQueriesAtLaunch('PRAGMA user_version');
+    await this.launch(time);
+    const entitlement = isPremium
+      ? { expiresAt: '2099-01-01T00:00:00.000Z', refreshedAt: time }
+      : null;
+    await this.page.evaluate(
+      async options => {
+        await window.preview.loadSampleLearner(options.learner);
+        const settings = JSON.parse(localStorage['settings.deviceSettings']);
+        localStorage['settings.deviceSettings'] = JSON.stringify({
+          ...settings,
+          entitlement: options.entitlement,
+        });
+        localStorage['preview.isOnline'] = options.isOnline;
+      },
+      { learner: SAMPLE_LEARNERS[learner] ?? learner, entitlement, isOnline },
+    );
+    await this.page.reload();
+    await expect(this.page.getByRole('tablist')).toBeVisible();
+  }
+
+  /** Holds the statements that contain `sqlFragment` during the first launch of the page. */
+  async pauseQueriesAtLaunch(sqlFragment: string) {
+    await this.page.addInitScript(fragment => {
+      if (performance.getEntriesByType('navigation')[0].type !== 'reload') {
+        window.addEventListener('previewready', () =>
+          window.preview.sqlConnection.pauseStatements(fragment),
+        );
+      }
+    }, sqlFragment);
   }
 
   /** Sets the phone's clock while the app is in the background. */

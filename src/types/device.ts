@@ -8,8 +8,8 @@ export interface Clock {
   getEpochMs(): number;
   /** For durations: changes to the wall clock do not affect it. */
   getMonotonicMs(): number;
-  /** Positive east of UTC: 540 in Seoul. */
-  getUtcOffsetMinutes(): number;
+  /** Positive east of UTC: 540 in Seoul. `epochMs` defaults to the current time. */
+  getUtcOffsetMinutes(epochMs?: number): number;
   /** IANA name. */
   getTimeZone(): string;
 }
