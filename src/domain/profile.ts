@@ -23,3 +23,5 @@ export const DEFAULT_PROFILE: Profile = {
   timeZone: null,
   reminderTimes: ['07:30', '12:30', '20:00'],
 };
+
+export const NEW_CARDS_PER_DAY_OPTIONS = [0, 5, 10, 20, 30, 50, 100];
