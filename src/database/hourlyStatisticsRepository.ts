@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit/array';
 import type { AnswerTotals } from '../domain/answerTotals';
 import type { LocalDate, LocalTime } from '../domain/calendar';
 import type { SubjectId } from '../domain/catalog';
+import type { WeekdayHourCounts } from '../domain/timeOfDay';
 import type { SqlStatement } from '../types/database';
 import type { Database } from './database';
 
@@ -58,6 +59,15 @@ export function listSubjectTotals(
     `SELECT subject_id AS subjectId, ${TOTALS_COLUMNS} FROM hourly_statistics
     WHERE local_date BETWEEN ? AND ? AND subject_id <> '' GROUP BY subject_id`,
     [startDate, endDate],
+  );
+}
+
+/** Covers all history in at most 168 rows. */
+export function listWeekdayHourCounts(database: Database): Promise<WeekdayHourCounts[]> {
+  return database.selectRows(
+    `SELECT weekday_index AS weekdayIndex, local_hour AS hour, answer_count AS answerCount,
+      correct_count AS correctCount
+    FROM weekday_hour_totals WHERE answer_count > 0`,
   );
 }
 

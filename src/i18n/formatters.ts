@@ -17,9 +17,23 @@ const DATE_PATTERNS = {
   yearMonthDay: { en: 'MMM d, yyyy', ko: 'yyyy년 M월 d일' },
 };
 
+const TIME_PATTERNS = {
+  hour: { en: 'h a', ko: 'a h시' },
+  hourMinute: { en: 'h:mm a', ko: 'a h:mm' },
+  // A range within one half of the day names that half once.
+  rangeStart: { en: 'h', ko: 'a h' },
+  rangeEnd: { en: 'h a', ko: 'h시' },
+};
+
 export interface Formatters {
   formatDate(date: LocalDate, pattern: keyof typeof DATE_PATTERNS): string;
   formatDateRange(startDate: LocalDate, endDate: LocalDate): string;
+  /** `hour` is from 0 to 23. For example, "7 AM". */
+  formatHour(hour: number): string;
+  /** The 60 minutes that start at `hour`. For example, "7–8 AM". */
+  formatHourRange(hour: number): string;
+  /** `time` is 'HH:mm'. For example, "7:30 AM". */
+  formatTime(time: string): string;
   formatNumber(value: number): string;
   /** `ratio` is from 0 to 1. */
   formatPercent(ratio: number): string;
@@ -29,11 +43,24 @@ function createFormatters(language: Language): Formatters {
   const numberFormat = new Intl.NumberFormat(language);
   const formatDate: Formatters['formatDate'] = (date, pattern) =>
     format(parseISO(date), DATE_PATTERNS[pattern][language], { locale: DATE_LOCALES[language] });
+  const formatClockTime = (pattern: keyof typeof TIME_PATTERNS, hour: number, minute = 0): string =>
+    format(new Date(2001, 0, 1, hour, minute), TIME_PATTERNS[pattern][language], {
+      locale: DATE_LOCALES[language],
+    });
   return {
     formatDate,
     formatDateRange(startDate, endDate) {
       const endPattern = startDate.slice(0, 7) === endDate.slice(0, 7) ? 'day' : 'monthDay';
       return `${formatDate(startDate, 'monthDay')} – ${formatDate(endDate, endPattern)}`;
+    },
+    formatHour: hour => formatClockTime('hour', hour),
+    formatHourRange: hour =>
+      hour % 12 === 11
+        ? `${formatClockTime('hour', hour)}–${formatClockTime('hour', hour + 1)}`
+        : `${formatClockTime('rangeStart', hour)}–${formatClockTime('rangeEnd', hour + 1)}`,
+    formatTime(time) {
+      const [hour, minute] = time.split(':').map(Number);
+      return formatClockTime('hourMinute', hour, minute);
     },
     formatNumber: value => numberFormat.format(value),
     formatPercent: ratio => `${Math.round(ratio * 100)}%`,

@@ -96,6 +96,29 @@ export const INITIAL_SCHEMA: string[] = [
     PRIMARY KEY (local_date, local_hour, subject_id)
   ) WITHOUT ROWID`,
 
+  // All-time sums of hourly_statistics, whose rows are only inserted and deleted. Monday is 0.
+  `CREATE TABLE weekday_hour_totals (
+    weekday_index INTEGER NOT NULL,
+    local_hour INTEGER NOT NULL,
+    answer_count INTEGER NOT NULL,
+    correct_count INTEGER NOT NULL,
+    PRIMARY KEY (weekday_index, local_hour)
+  ) WITHOUT ROWID`,
+  `CREATE TRIGGER add_weekday_hour_totals AFTER INSERT ON hourly_statistics BEGIN
+    INSERT OR IGNORE INTO weekday_hour_totals
+    VALUES ((strftime('%w', new.local_date) + 6) % 7, new.local_hour, 0, 0);
+    UPDATE weekday_hour_totals
+    SET answer_count = answer_count + new.answer_count,
+      correct_count = correct_count + new.correct_count
+    WHERE weekday_index = (strftime('%w', new.local_date) + 6) % 7 AND local_hour = new.local_hour;
+  END`,
+  `CREATE TRIGGER subtract_weekday_hour_totals AFTER DELETE ON hourly_statistics BEGIN
+    UPDATE weekday_hour_totals
+    SET answer_count = answer_count - old.answer_count,
+      correct_count = correct_count - old.correct_count
+    WHERE weekday_index = (strftime('%w', old.local_date) + 6) % 7 AND local_hour = old.local_hour;
+  END`,
+
   `CREATE TABLE records (
     kind TEXT NOT NULL,
     key TEXT NOT NULL,

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../AppText';
+import { Artwork, type ArtworkName } from '../Artwork';
+import { Badge } from '../Badge';
+import { Button, type ButtonProps } from '../Button';
+
+export function PremiumBadge(): ReactElement {
+  const { t } = useTranslation();
+  return <Badge tone="inverse" icon={Lock} label={t('stats.locked.premium')} />;
+}
+
+export function ExampleBadge(): ReactElement {
+  const { t } = useTranslation();
+  return <Badge tone="neutral" icon={Eye} label={t('stats.locked.example')} />;
+}
+
+/** Opens the paywall. */
+export function UnlockButton(buttonProps: Pick<ButtonProps, 'isSmall' | 'variant'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      icon={LockOpen}
+      label={t('stats.locked.unlock')}
+      onPress={() => navigation.navigate('Paywall', { reason: 'premiumFeature' })}
+      {...buttonProps}
+    />
+  );
+}
+
+interface LockedPreviewProps {
+  artwork?: ArtworkName;
+  title: string;
+  message: string;
+}
+
+/**
+ * Introduces a premium feature above `children`, its real layout with an ExampleBadge. The screen
+ * puts a PremiumBadge in its header and an UnlockButton in its footer.
+ */
+export function LockedPreview({
+  artwork,
+  title,
+  message,
+  children,
+}: PropsWithChildren<LockedPreviewProps>): ReactElement {
+  return (
+    <>
+      <View style={styles.introduction}>
+        {artwork && <Artwork name={artwork} width="100%" height={160} />}
+        <AppText role="heading" variant="title" align="center">
+          {title}
+        </AppText>
+        <AppText variant="label" weight="regular" color="textMuted" align="center">
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: 6, paddingHorizontal: 12, paddingBottom: 6 },
+});
