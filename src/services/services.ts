@@ -1,13 +1,20 @@
 import { createDatabase, type Database } from '../database/database';
 import { migrateDatabase } from '../database/migrations';
 import type { PlatformServices } from '../types/platformServices';
+import { finishInterruptedReset } from './account/deviceReset';
+import { loadSessionStore, type SessionStore } from './account/session';
+import { createApiClient, type ApiClient } from './api/apiClient';
 import { importCatalogSeed } from './catalogImport';
 import { loadSettingsStore, type SettingsStore } from './deviceSettings';
+import { loadSyncEngine, type SyncEngine } from './sync/syncEngine';
 
 /** The first argument of every use case. */
 export interface Services extends PlatformServices {
+  api: ApiClient;
   database: Database;
+  session: SessionStore;
   settings: SettingsStore;
+  sync: SyncEngine;
 }
 
 /** Opens and migrates local storage. It needs no network. */
@@ -19,5 +26,13 @@ export async function initializeServices(platform: PlatformServices): Promise<Se
   await migrateDatabase(connection);
   const database = createDatabase(connection);
   await importCatalogSeed(database, platform.catalogSeed);
-  return { ...platform, database, settings };
+  const getServices = (): Services => services;
+  const [session, sync] = await Promise.all([
+    loadSessionStore(database, platform.secureStorage),
+    loadSyncEngine(platform.settingsStorage, getServices),
+  ]);
+  const api = createApiClient(getServices);
+  const services: Services = { ...platform, api, database, session, settings, sync };
+  await finishInterruptedReset(services);
+  return services;
 }

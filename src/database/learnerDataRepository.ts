@@ -1,0 +1,26 @@
+import type { SqlStatement } from '../types/database';
+import { catalogVersionEntry } from './catalogRepository';
+import type { Database } from './database';
+
+// Android keeps its locale in android_metadata.
+const RETAINED_TABLES = ['theories', 'theory_texts', 'cards', 'card_texts', 'android_metadata'];
+
+/**
+ * Empties every table but the catalog's, so that a table added later cannot be forgotten. Call it
+ * inside a transaction.
+ */
+export async function buildLearnerDataDeletion(database: Database): Promise<SqlStatement[]> {
+  const tables = await database.selectRows<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+  );
+  return [
+    ...tables
+      .filter(({ name }) => !RETAINED_TABLES.includes(name))
+      .map(({ name }) => ({ sql: `DELETE FROM ${name}` })),
+    {
+      sql: 'DELETE FROM card_texts WHERE card_id IN (SELECT id FROM cards WHERE theory_id IS NULL)',
+    },
+    { sql: 'DELETE FROM cards WHERE theory_id IS NULL' },
+    ...catalogVersionEntry.buildUpdate(await catalogVersionEntry.getValue(database)),
+  ];
+}

@@ -1,0 +1,121 @@
+import type { CardState } from '../domain/cardState';
+import type { ReviewLog } from '../domain/reviewLog';
+import type { SyncRecord } from '../domain/syncRecord';
+import type { SqlStatement } from '../types/database';
+import { CARD_STATE_COLUMNS, parseCardStateRow } from './cardStateRepository';
+import type { Database } from './database';
+import {
+  getRecordId,
+  getRecordsById,
+  parseRecordRow,
+  RECORD_COLUMNS,
+  type RecordRow,
+} from './recordRepository';
+import { LOG_COLUMNS, parseLogRow } from './reviewLogRepository';
+import { buildListStatements, selectAllRows, type SqlRow, type SyncStatus } from './sql';
+
+const UPLOAD_BATCH_SIZE = 500;
+const PENDING_BATCH_CLAUSE = `WHERE sync_status = 'pending' LIMIT ${UPLOAD_BATCH_SIZE}`;
+const QUEUE_TABLES = ['review_logs', 'records', 'card_states'];
+
+/** The rows of one table that wait for upload. */
+export interface SyncQueue<Item> {
+  getId(item: Item): string;
+  listPendingBatch(database: Database): Promise<Item[]>;
+  listStoredVersions(database: Database, items: Item[]): Promise<Item[]>;
+  buildStatusUpdates(items: Item[], syncStatus: SyncStatus): SqlStatement[];
+}
+
+interface QueueTable<Item> {
+  table: string;
+  idColumn: string;
+  columns: string;
+  parseRow(row: SqlRow<Item>): Item;
+  getId(item: Item): string;
+}
+
+function defineQueue<Item>(queueTable: QueueTable<Item>): SyncQueue<Item> {
+  const { table, idColumn, columns, parseRow, getId } = queueTable;
+  const selectClause = `SELECT ${columns} FROM ${table}`;
+  const selectItems = async (database: Database, queries: SqlStatement[]): Promise<Item[]> =>
+    (await selectAllRows<SqlRow<Item>>(database, queries)).map(parseRow);
+  return {
+    getId,
+    listPendingBatch: database =>
+      selectItems(database, [{ sql: `${selectClause} ${PENDING_BATCH_CLAUSE}` }]),
+    listStoredVersions: (database, items) =>
+      selectItems(
+        database,
+        buildListStatements(items.map(getId), ids => `${selectClause} WHERE ${idColumn} IN ${ids}`),
+      ),
+    buildStatusUpdates: (items, syncStatus) =>
+      buildListStatements(
+        items.map(getId),
+        ids => `UPDATE ${table} SET sync_status = ? WHERE ${idColumn} IN ${ids}`,
+        [syncStatus],
+      ),
+  };
+}
+
+export const logQueue = defineQueue<ReviewLog>({
+  table: 'review_logs',
+  idColumn: 'id',
+  columns: LOG_COLUMNS,
+  parseRow: parseLogRow,
+  getId: log => log.id,
+});
+
+export const cardStateQueue = defineQueue<CardState>({
+  table: 'card_states',
+  idColumn: 'card_id',
+  columns: CARD_STATE_COLUMNS,
+  parseRow: parseCardStateRow,
+  getId: state => state.cardId,
+});
+
+export const recordQueue: SyncQueue<SyncRecord> = {
+  getId: getRecordId,
+  async listPendingBatch(database) {
+    const rows = await database.selectRows<RecordRow>(
+      `SELECT ${RECORD_COLUMNS} FROM records ${PENDING_BATCH_CLAUSE}`,
+    );
+    return rows.map(parseRecordRow);
+  },
+  async listStoredVersions(database, records) {
+    return [...(await getRecordsById(database, records)).values()];
+  },
+  buildStatusUpdates: (records, syncStatus) =>
+    records.map(({ kind, key }) => ({
+      sql: 'UPDATE records SET sync_status = ? WHERE kind = ? AND key = ?',
+      parameters: [syncStatus, kind, key],
+    })),
+};
+
+/** Queues every row for upload again. */
+export function buildQueueRefill(): SqlStatement[] {
+  return QUEUE_TABLES.map(table => ({
+    sql: `UPDATE ${table} SET sync_status = 'pending' WHERE sync_status <> 'pending'`,
+  }));
+}
+
+export interface ChangeCounts {
+  answerCount: number;
+  recordCount: number;
+}
+
+export async function countChanges(
+  database: Database,
+  syncStatus: SyncStatus,
+): Promise<ChangeCounts> {
+  const [counts] = await database.selectRows<ChangeCounts>(
+    `SELECT (SELECT count(*) FROM review_logs WHERE sync_status = ?) AS answerCount,
+      (SELECT count(*) FROM records WHERE sync_status = ?) AS recordCount`,
+    [syncStatus, syncStatus],
+  );
+  return counts;
+}
+
+/** An own card's id is unique, so its tombstone cannot match another account's record and stays. */
+export function buildTombstoneDeletion(): SqlStatement[] {
+  return [{ sql: "DELETE FROM records WHERE value IS NULL AND kind <> 'ownCard'" }];
+}
