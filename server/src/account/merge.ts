@@ -4,6 +4,7 @@ import { lockUser } from '../auth/users.js';
 import type { Queryable } from '../database/connection.js';
 import { transferEntitlement } from '../entitlements/entitlements.js';
 import { transferMemberships } from '../groups/memberships.js';
+import { updateMasteredCardCount } from '../sync/cardStates.js';
 import { getLogPage, storeLogs } from '../sync/logs.js';
 import type { Page, PageRequest } from '../sync/pagination.js';
 import { resolveGuestConflict } from '../sync/recordConflicts.js';
@@ -33,6 +34,7 @@ async function copyReadModels(
     SELECT ${accountId}, card_id, ef, reps, interval_days, due_at, lapses, is_weak
     FROM card_states WHERE user_id = ${guestId}
     ON CONFLICT DO NOTHING`);
+  await updateMasteredCardCount(transaction, accountId);
   await transaction.execute(sql`
     INSERT INTO study_plans (user_id, start_date, plan)
     SELECT ${accountId}, start_date, plan FROM study_plans WHERE user_id = ${guestId}

@@ -16,6 +16,8 @@ export const users = pgTable('users', {
   signInMethod: text({ enum: SIGN_IN_METHODS }).notNull().default('guest'),
   /** The last sequence number given to one of the user's logs or records. */
   lastSequence: bigint({ mode: 'number' }).notNull().default(0),
+  /** Updated with the card states, because a ranking cannot afford to count 50 members' cards. */
+  masteredCardCount: integer().notNull().default(0),
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
 

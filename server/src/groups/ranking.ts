@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import { addDays } from '../calendar.js';
 import type { Queryable } from '../database/connection.js';
 import { profileSchema } from '../sync/profile.js';
-import { isMastered } from '../sync/tables.js';
 import { getGroup } from './queries.js';
 import type { Ranking } from './schemas.js';
 
@@ -16,15 +15,17 @@ export async function getRanking(
   weekStart: string,
 ): Promise<Ranking> {
   const group = await getGroup(database, userId, groupId);
+  const catalogCardCount = sql`(SELECT greatest(count(*), 1) FROM active_cards)`;
   const { rows } = await database.execute<MemberRow>(sql`
     SELECT member.id AS "memberId",
       rank() OVER (ORDER BY weekly.count DESC)::integer AS rank,
       coalesce(nickname.value_json, 'null') AS "nicknameJson",
       weekly.count::integer AS "weeklyReviews",
-      round(100.0 * mastered.count / (SELECT greatest(count(*), 1) FROM active_cards), 1)::float8
+      least(100, round(100.0 * users.mastered_card_count / ${catalogCardCount}, 1))::float8
         AS "masteredPct",
       member.user_id = ${userId} AS "isSelf"
     FROM group_members AS member
+    JOIN users ON users.id = member.user_id
     LEFT JOIN records AS nickname
       ON (nickname.user_id, nickname.kind, nickname.key) = (member.user_id, 'profile', 'nickname')
     CROSS JOIN LATERAL (
@@ -32,11 +33,6 @@ export async function getRanking(
       WHERE user_id = member.user_id AND NOT is_voided AND mode <> 'challenge'
         AND local_date BETWEEN ${weekStart} AND ${addDays(weekStart, 6)}
     ) AS weekly
-    CROSS JOIN LATERAL (
-      -- In a FILTER, the catalog is hashed once for all members. A join would rescan it for each.
-      SELECT count(*) FILTER (WHERE card_id IN (SELECT id FROM active_cards)) FROM card_states
-      WHERE user_id = member.user_id AND ${isMastered}
-    ) AS mastered
     WHERE member.group_id = ${groupId}
     ORDER BY rank, member.join_sequence`);
   const members = rows.map(({ nicknameJson, ...member }) => ({

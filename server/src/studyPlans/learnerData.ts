@@ -1,11 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { addDays } from '../calendar.js';
 import { SUBJECT_IDS } from '../catalog/schemas.js';
-import { activeCards } from '../catalog/tables.js';
-import type { Queryable } from '../database/connection.js';
+import { getFirstRow, type Queryable } from '../database/connection.js';
 import { listRecords } from '../sync/records.js';
-import { cardStates } from '../sync/tables.js';
 import type { PlannerInput } from './planner.js';
 import type { AnswerTotals, PlannerCard } from './subjectProgress.js';
 
@@ -25,12 +23,23 @@ type CardAnswerTotals = { cardId: string; attemptCount: number; correctCount: nu
 type CardActivity = { cardId: string; todayActivity: PlannerCard['todayActivity'] };
 type CardSchedule = { cardId: string } & Pick<PlannerCard, 'dueAt' | 'intervalDays' | 'reps'>;
 
+/** One JSON value parses several times as fast as thousands of result rows. */
+async function selectRows<Row>(database: Queryable, query: SQL): Promise<Row[]> {
+  const { rows } = await database.execute<{ result: Row[] }>(
+    sql`SELECT coalesce(json_agg(selected), '[]') AS result FROM (${query}) AS selected`,
+  );
+  return getFirstRow(rows).result;
+}
+
 function indexByCardId<Row extends { cardId: string }>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map(row => [row.cardId, row]));
 }
 
 export async function listCatalogCards(database: Queryable): Promise<CardSummary[]> {
-  return database.select().from(activeCards);
+  return selectRows(
+    database,
+    sql`SELECT id, subject_id AS "subjectId", priority FROM active_cards`,
+  );
 }
 
 async function listOwnCards(database: Queryable, userId: string): Promise<CardSummary[]> {
@@ -46,11 +55,12 @@ async function getSuspendedCardIds(database: Queryable, userId: string): Promise
 }
 
 async function listSchedules(database: Queryable, userId: string): Promise<CardSchedule[]> {
-  const { cardId, dueAt, intervalDays, reps } = cardStates;
-  return database
-    .select({ cardId, dueAt, intervalDays, reps })
-    .from(cardStates)
-    .where(eq(cardStates.userId, userId));
+  return selectRows(
+    database,
+    sql`
+    SELECT card_id AS "cardId", due_at AS "dueAt", interval_days AS "intervalDays", reps
+    FROM card_states WHERE user_id = ${userId}`,
+  );
 }
 
 async function listTodayActivity(
@@ -60,13 +70,15 @@ async function listTodayActivity(
 ): Promise<CardActivity[]> {
   const selfGradedLogs = sql`review_logs WHERE user_id = ${userId} AND NOT is_voided AND mode <> 'challenge'`;
   // EXISTS skips the scan of the whole history on a day without reviews, as in the nightly run.
-  const { rows } = await database.execute<CardActivity>(sql`
+  return selectRows(
+    database,
+    sql`
     SELECT card_id AS "cardId",
       CASE WHEN min(local_date) = ${today} THEN 'introduced' ELSE 'reviewed' END AS "todayActivity"
     FROM ${selfGradedLogs} AND EXISTS (SELECT FROM ${selfGradedLogs} AND local_date = ${today})
     GROUP BY card_id
-    HAVING bool_or(local_date = ${today})`);
-  return rows;
+    HAVING bool_or(local_date = ${today})`,
+  );
 }
 
 async function listAnswerTotals(
@@ -75,7 +87,9 @@ async function listAnswerTotals(
   today: string,
   cards: CardSummary[],
 ): Promise<AnswerTotals[]> {
-  const { rows } = await database.execute<CardAnswerTotals>(sql`
+  const rows = await selectRows<CardAnswerTotals>(
+    database,
+    sql`
     SELECT card_id AS "cardId", count(*)::integer AS "attemptCount",
       count(*) FILTER (
         WHERE CASE WHEN mode = 'challenge' THEN correct AND hints_used = 0 ELSE grade > 0 END
@@ -83,7 +97,8 @@ async function listAnswerTotals(
     FROM review_logs
     WHERE user_id = ${userId} AND NOT is_voided
       AND local_date BETWEEN ${addDays(today, 1 - WEAKNESS_WINDOW_DAYS)} AND ${today}
-    GROUP BY card_id`);
+    GROUP BY card_id`,
+  );
   const totalsByCardId = indexByCardId(rows);
   const totalsBySubject = new Map<string, AnswerTotals>();
   for (const { id, subjectId } of cards) {

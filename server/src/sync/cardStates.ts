@@ -11,6 +11,8 @@ import {
 } from '../http/schemas.js';
 import { MAX_BATCH_SIZE } from './batch.js';
 
+const MASTERED_INTERVAL_DAYS = 21;
+
 const boundedCountSchema = countSchema.max(1_000_000);
 
 const cardStateSchema = z
@@ -30,6 +32,19 @@ export const cardStateUploadSchema = z
   .meta({ id: 'CardStateUpload' });
 
 type CardState = z.infer<typeof cardStateSchema>;
+
+/** Counts the active catalog cards only. The caller holds the user's lock. */
+export async function updateMasteredCardCount(
+  transaction: Queryable,
+  userId: string,
+): Promise<void> {
+  // In a FILTER the catalog is always hashed. A join can become a quadratic nested loop.
+  await transaction.execute(sql`
+    UPDATE users SET mastered_card_count = (
+      SELECT count(*) FILTER (WHERE card_id IN (SELECT id FROM active_cards)) FROM card_states
+      WHERE user_id = ${userId} AND interval_days >= ${MASTERED_INTERVAL_DAYS})
+    WHERE id = ${userId}`);
+}
 
 export async function storeCardStates(
   database: Queryable,
@@ -58,5 +73,6 @@ export async function storeCardStates(
         due_at = excluded.due_at,
         lapses = excluded.lapses,
         is_weak = excluded.is_weak`);
+    await updateMasteredCardCount(transaction, userId);
   });
 }

@@ -1,9 +1,8 @@
 import { and, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../database/connection.js';
-import { unnestRows } from '../database/unnest.js';
 import type { ReviewLog } from './logSchemas.js';
 import { createPage, type Page, type PageRequest } from './pagination.js';
-import { reserveSequences } from './sequences.js';
+import { insertSequencedRows } from './sequences.js';
 import { reviewLogs } from './tables.js';
 
 const {
@@ -11,6 +10,21 @@ const {
   sequence: sequenceColumn,
   ...logColumns
 } = getTableColumns(reviewLogs);
+
+const COLUMN_TYPES = {
+  id: 'uuid',
+  cardId: 'text',
+  grade: 'smallint',
+  mode: 'text',
+  correct: 'boolean',
+  hintsUsed: 'smallint',
+  msTaken: 'integer',
+  at: 'timestamptz',
+  localDate: 'date',
+  localHour: 'smallint',
+  isVoided: 'boolean',
+  isMarkedWeak: 'boolean',
+};
 
 /** ON CONFLICT cannot update one row twice in a statement. */
 function mergeDuplicateLogs(logs: ReviewLog[]): ReviewLog[] {
@@ -33,34 +47,22 @@ export async function storeLogs(
   userId: string,
   logs: ReviewLog[],
 ): Promise<void> {
-  const rows = unnestRows(mergeDuplicateLogs(logs), {
-    id: 'uuid',
-    cardId: 'text',
-    grade: 'smallint',
-    mode: 'text',
-    correct: 'boolean',
-    hintsUsed: 'smallint',
-    msTaken: 'integer',
-    at: 'timestamptz',
-    localDate: 'date',
-    localHour: 'smallint',
-    isVoided: 'boolean',
-    isMarkedWeak: 'boolean',
-  });
-  await database.transaction(async transaction => {
-    const baseSequence = await reserveSequences(transaction, userId, logs.length);
-    await transaction.execute(sql`
-      INSERT INTO review_logs AS stored (
+  await insertSequencedRows(
+    database,
+    userId,
+    mergeDuplicateLogs(logs),
+    COLUMN_TYPES,
+    sql`INSERT INTO review_logs AS stored (
         user_id, sequence, id, card_id, grade, mode, correct, hints_used, ms_taken, at,
         local_date, local_hour, is_voided, is_marked_weak)
-      SELECT ${userId}, ${baseSequence} + row_number() OVER (), * FROM ${rows}
+      SELECT * FROM sequenced_rows
       ON CONFLICT (user_id, id) DO UPDATE SET
         sequence = excluded.sequence,
         is_voided = stored.is_voided OR excluded.is_voided,
         is_marked_weak = stored.is_marked_weak OR excluded.is_marked_weak
       WHERE (excluded.is_voided AND NOT stored.is_voided)
-        OR (excluded.is_marked_weak AND NOT stored.is_marked_weak)`);
-  });
+        OR (excluded.is_marked_weak AND NOT stored.is_marked_weak)`,
+  );
 }
 
 function matchLogsAfter(userId: string, sequence: number): SQL | undefined {

@@ -1,10 +1,10 @@
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { lockUser } from '../auth/users.js';
 import type { Queryable } from '../database/connection.js';
-import { unnestRows } from '../database/unnest.js';
 import { createPage, type Page, type PageRequest } from './pagination.js';
 import type { ConflictResolver } from './recordConflicts.js';
 import type { RecordKind, SyncRecord } from './recordSchemas.js';
-import { reserveSequences } from './sequences.js';
+import { insertSequencedRows } from './sequences.js';
 import { records } from './tables.js';
 
 function parseRow({ kind, key, valueJson, updatedAt }: typeof records.$inferSelect): SyncRecord {
@@ -35,7 +35,7 @@ export async function storeRecords(
   resolveConflict: ConflictResolver,
 ): Promise<void> {
   await database.transaction(async transaction => {
-    const baseSequence = await reserveSequences(transaction, userId, incomingRecords.length);
+    await lockUser(transaction, userId);
     const storedVersions = await findStoredVersions(transaction, userId, incomingRecords);
     const newVersions = new Map<string, SyncRecord>();
     for (const incoming of incomingRecords) {
@@ -46,17 +46,18 @@ export async function storeRecords(
         newVersions.set(recordId, resolved);
       }
     }
-    const rows = unnestRows(
+    await insertSequencedRows(
+      transaction,
+      userId,
       [...newVersions.values()].map(record => ({ ...record, value: JSON.stringify(record.value) })),
       { kind: 'text', key: 'text', value: 'text', updatedAt: 'timestamptz' },
-    );
-    await transaction.execute(sql`
-      INSERT INTO records (user_id, sequence, kind, key, value_json, updated_at)
-      SELECT ${userId}, ${baseSequence} + row_number() OVER (), * FROM ${rows}
+      sql`INSERT INTO records (user_id, sequence, kind, key, value_json, updated_at)
+      SELECT * FROM sequenced_rows
       ON CONFLICT (user_id, kind, key) DO UPDATE SET
         sequence = excluded.sequence,
         value_json = excluded.value_json,
-        updated_at = excluded.updated_at`);
+        updated_at = excluded.updated_at`,
+    );
   });
 }
 

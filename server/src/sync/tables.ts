@@ -66,8 +66,6 @@ export const records = pgTable(
   ],
 );
 
-export const isMastered = sql`interval_days >= 21`;
-
 /** A read model for rankings and plans. The app computes it and never downloads it. */
 export const cardStates = pgTable(
   'card_states',
@@ -83,10 +81,7 @@ export const cardStates = pgTable(
     lapses: integer().notNull(),
     isWeak: boolean().notNull(),
   },
-  table => [
-    primaryKey({ columns: [table.userId, table.cardId] }),
-    index('card_states_mastered_index').on(table.userId, table.cardId).where(isMastered),
-  ],
+  table => [primaryKey({ columns: [table.userId, table.cardId] })],
 );
 
 /** One row for each time that an operator raised the epoch. */
