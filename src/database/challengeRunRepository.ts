@@ -1,10 +1,11 @@
 import type { LocalDate } from '../domain/calendar';
-import type { ChallengeRun, SyncRecord } from '../domain/syncRecord';
+import type { ChallengeScore } from '../domain/challenge';
+import type { ChallengeSetup, SyncRecord } from '../domain/syncRecord';
 import type { SqlStatement } from '../types/database';
 import type { Database } from './database';
 import { buildInserts } from './sql';
 
-export type ChallengeScore = Pick<ChallengeRun, 'answeredCount' | 'correctCount'>;
+export type { ChallengeScore };
 
 /** Copies the `challengeRun` records among `records` into a table that SQL can filter. */
 export function buildChallengeRunProjection(records: SyncRecord[]): SqlStatement[] {
@@ -34,4 +35,17 @@ export function listChallengeScores(
     WHERE local_date = ? ORDER BY correct_count DESC, answered_count`,
     [date],
   );
+}
+
+/** Returns the highest `correctCount` at this `mode` and `difficulty`, or 0 without a run. */
+export async function getBestScore(
+  database: Database,
+  { mode, difficulty }: ChallengeSetup,
+): Promise<number> {
+  const [{ bestScore }] = await database.selectRows<{ bestScore: number }>(
+    `SELECT ifnull(max(correct_count), 0) AS bestScore FROM challenge_runs
+    WHERE mode = ? AND difficulty = ?`,
+    [mode, difficulty],
+  );
+  return bestScore;
 }

@@ -9,13 +9,20 @@ const MAX_LARGE_PROMPT_LENGTH = 90;
 // No-break spaces keep the highlighted gap on one line.
 const BLANK_PADDING = '\u00A0'.repeat(4);
 
-export function QuestionPrompt({ card }: { card: Card }): ReactElement {
+interface QuestionPromptProps {
+  card: Card;
+  /** Uses smaller text, to leave height for the options. */
+  isDense?: boolean;
+}
+
+export function QuestionPrompt({ card, isDense = false }: QuestionPromptProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { type, prompt } = card;
   const [textBeforeBlank, textAfterBlank] = prompt.split(BLANK_MARKER);
+  const variant = isDense ? 'heading' : 'title';
   return (
-    <View style={styles.container}>
+    <View testID={`prompt-${card.id}`} style={styles.container}>
       {type === 'compare' && (
         <AppText variant="label" color="textMuted">
           {t('question.comparePrompt')}
@@ -24,12 +31,12 @@ export function QuestionPrompt({ card }: { card: Card }): ReactElement {
       {type === 'blank' ? (
         <AppText
           role="heading"
-          variant="title"
+          variant={variant}
           aria-label={prompt.replace(BLANK_MARKER, ` (${t('question.blank')}) `)}
         >
           {textBeforeBlank}
           <AppText
-            variant="title"
+            variant={variant}
             color="textOnAccentSubtle"
             style={styles.blank}
           >{`${BLANK_PADDING}?${BLANK_PADDING}`}</AppText>
@@ -39,7 +46,7 @@ export function QuestionPrompt({ card }: { card: Card }): ReactElement {
         <AppText
           role="heading"
           variant={
-            type === 'flash' && prompt.length <= MAX_LARGE_PROMPT_LENGTH ? 'prompt' : 'title'
+            type === 'flash' && prompt.length <= MAX_LARGE_PROMPT_LENGTH ? 'prompt' : variant
           }
         >
           {prompt}

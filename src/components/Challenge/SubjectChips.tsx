@@ -1,0 +1,62 @@
+import { xor } from 'es-toolkit/array';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SUBJECT_IDS, type SubjectId } from '../../domain/catalog';
+import { SIZES } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { ChoiceChip } from '../ChoiceChip';
+import { SectionHeader } from '../SectionHeader';
+import { Touchable } from '../Touchable';
+
+interface SubjectChipsProps {
+  selectedIds: SubjectId[];
+  onChange: (selectedIds: SubjectId[]) => void;
+}
+
+export function SubjectChips({ selectedIds, onChange }: SubjectChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const areAllSelected = selectedIds.length === SUBJECT_IDS.length;
+  return (
+    <>
+      <SectionHeader
+        title={t('challenge.setup.subjects')}
+        detail={t('challenge.setup.selectedSubjects', {
+          selectedCount: selectedIds.length,
+          total: SUBJECT_IDS.length,
+        })}
+      />
+      <View style={styles.chips}>
+        {SUBJECT_IDS.map(subjectId => (
+          <ChoiceChip
+            key={subjectId}
+            role="checkbox"
+            tone={subjectId}
+            label={t(`common.subjects.${subjectId}`)}
+            isSelected={selectedIds.includes(subjectId)}
+            onPress={() => onChange(xor(selectedIds, [subjectId]))}
+          />
+        ))}
+        <Touchable
+          onPress={() => onChange(areAllSelected ? [] : [...SUBJECT_IDS])}
+          style={styles.toggleAll}
+        >
+          <AppText variant="bodySmall" weight="semiBold" style={styles.underlined}>
+            {t(areAllSelected ? 'challenge.setup.clearAll' : 'challenge.setup.selectAll')}
+          </AppText>
+        </Touchable>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5, rowGap: 8 },
+  toggleAll: {
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    marginLeft: 'auto',
+    paddingLeft: 8,
+  },
+  underlined: { textDecorationLine: 'underline' },
+});
