@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">초크덱</string>
+</resources>
