@@ -1,9 +1,11 @@
 import type { LocalDate } from '../domain/calendar';
 import type { SubjectId } from '../domain/catalog';
+import type { StudiedCard } from '../domain/finalReview';
 import type { NewCard } from '../domain/newCardOrder';
 import type { CardCounts } from '../domain/queue';
 import type { RetentionInput } from '../domain/retention';
 import type { Database } from './database';
+import type { SqlRow } from './sql';
 
 /** The SQL form of the scheduler's `isDue`, over `active_cards`. Parameter 1 must be today. */
 export const DUE_CONDITION = "(due_at <= ?1 OR scheduled_on > date(?1, '+1 day'))";
@@ -21,6 +23,7 @@ export async function getCardCounts(database: Database, today: LocalDate): Promi
       total(due_at = date(?1, '+1 day')) AS dueTomorrowCount,
       total(due_at IS NULL) AS unseenCount,
       total(first_reviewed_on = ?1) AS introducedTodayCount,
+      total(scheduled_on = ?1 AND first_reviewed_on < ?1) AS rescheduledTodayCount,
       total(is_weak) AS weakCount
     FROM active_cards WHERE NOT is_suspended`,
     [today],
@@ -61,4 +64,24 @@ export function listRetentionGroups(
     FROM active_cards WHERE due_at IS NOT NULL AND NOT is_suspended
     GROUP BY last_reviewed_on, interval_days`,
   );
+}
+
+/** The learner's own cards have the highest priority. */
+export async function listStudiedCards(database: Database): Promise<StudiedCard[]> {
+  const rows = await database.selectRows<SqlRow<StudiedCard>>(
+    `SELECT active_cards.id AS id, due_at AS dueAt, last_reviewed_on AS lastReviewedOn,
+      interval_days AS intervalDays, is_weak AS isWeak, ifnull(priority, 1) AS priority
+    FROM active_cards LEFT JOIN theories ON theories.id = theory_id
+    WHERE due_at IS NOT NULL AND NOT is_suspended`,
+  );
+  return rows.map(row => ({ ...row, isWeak: Boolean(row.isWeak) }));
+}
+
+/** False when the card is retired, deleted or suspended. */
+export async function isCardReviewable(database: Database, cardId: string): Promise<boolean> {
+  const rows = await database.selectRows(
+    'SELECT id FROM active_cards WHERE id = ? AND NOT is_suspended',
+    [cardId],
+  );
+  return rows.length > 0;
 }

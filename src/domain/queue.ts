@@ -1,8 +1,10 @@
 import { clamp } from 'es-toolkit/math';
+import { FREE_CARDS_PER_DAY, type AccessTier } from './quota';
 
-export const BACKLOG_LIMIT = 100;
-export const EXTRA_NEW_CARD_COUNT = 10;
+export const EXTRA_CARD_COUNT = 10;
 
+const BACKLOG_LIMIT = 100;
+const BACKLOG_CARDS_PER_DAY = 50;
 const ESTIMATED_CARDS_PER_MINUTE = 3;
 
 /** Counts of the cards that are neither retired nor suspended. */
@@ -13,23 +15,39 @@ export interface CardCounts {
   dueTomorrowCount: number;
   unseenCount: number;
   introducedTodayCount: number;
+  /** Cards from earlier days whose schedule a grade changed today. */
+  rescheduledTodayCount: number;
   weakCount: number;
 }
 
 export interface QueueSize {
   dueCount: number;
   newCount: number;
-  areNewCardsPaused: boolean;
+  /** While catching up, the days that the backlog takes to clear, today included. */
+  catchUpDayCount: number | null;
 }
 
-/** Sizes today's queue before the quota is applied. */
-export function calculateQueueSize(counts: CardCounts, newCardsPerDay: number): QueueSize {
-  const newCount = clamp(newCardsPerDay - counts.introducedTodayCount, 0, counts.unseenCount);
-  const areNewCardsPaused = newCount > 0 && counts.backlogCount > BACKLOG_LIMIT;
+/**
+ * Sizes today's queue before the quota is applied. After a long break, the queue is the cards that
+ * fell due today plus a fixed share of the backlog, and has no new cards.
+ */
+export function calculateQueueSize(
+  counts: CardCounts,
+  newCardsPerDay: number,
+  tier: AccessTier,
+): QueueSize {
+  const { dueCount, backlogCount, rescheduledTodayCount } = counts;
+  // Reviews take the most overdue cards first, so this is the backlog at the start of the day.
+  const initialBacklogCount = backlogCount > 0 ? backlogCount + rescheduledTodayCount : 0;
+  if (initialBacklogCount <= BACKLOG_LIMIT) {
+    const newCount = clamp(newCardsPerDay - counts.introducedTodayCount, 0, counts.unseenCount);
+    return { dueCount, newCount, catchUpDayCount: null };
+  }
+  const backlogShare = tier === 'free' ? FREE_CARDS_PER_DAY : BACKLOG_CARDS_PER_DAY;
   return {
-    dueCount: counts.dueCount,
-    newCount: areNewCardsPaused ? 0 : newCount,
-    areNewCardsPaused,
+    dueCount: Math.max(0, dueCount - backlogCount + backlogShare - rescheduledTodayCount),
+    newCount: 0,
+    catchUpDayCount: Math.ceil(initialBacklogCount / backlogShare),
   };
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DoneHero } from '../components/Home/DoneHero';
 import { HomeAppBar } from '../components/Home/HomeAppBar';
+import { HomeNotices } from '../components/Home/HomeNotices';
 import { MemoryStrengthCard } from '../components/Home/MemoryStrengthCard';
 import { QueueHero } from '../components/Home/QueueHero';
 import { RoutineList } from '../components/Home/RoutineList';
@@ -9,11 +10,11 @@ import { PlaceholderCard, PlaceholderList } from '../components/LoadingPlacehold
 import { OfflineBanner } from '../components/OfflineBanner';
 import { QueryView } from '../components/QueryView';
 import { ScreenContainer, ScreenScroll } from '../components/Screen';
-import { countQueuedCards, EXTRA_NEW_CARD_COUNT } from '../domain/queue';
+import { countQueuedCards } from '../domain/queue';
 import { useHomeSummary } from '../hooks/queries/useHomeSummary';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useStartReview } from '../hooks/useStartReview';
-import { listDailyCardIds, listNewCardIds } from '../services/reviewQueue';
+import { listDailyCardIds, listExtraCardIds } from '../services/reviewQueue';
 
 const PLACEHOLDER = (
   <>
@@ -31,10 +32,7 @@ export function HomeScreen(): ReactElement {
   const startDailyReview = (): void =>
     startReview({ mode: 'review', listCardIds: listDailyCardIds });
   const startExtraReview = (): void =>
-    startReview({
-      mode: 'review',
-      listCardIds: services => listNewCardIds(services, EXTRA_NEW_CARD_COUNT),
-    });
+    startReview({ mode: 'review', listCardIds: listExtraCardIds });
 
   return (
     <ScreenContainer header={<HomeAppBar streakDays={summaryQuery.data?.streakDays} />}>
@@ -48,6 +46,7 @@ export function HomeScreen(): ReactElement {
               ) : (
                 <DoneHero summary={summary} onLearnMore={startExtraReview} />
               )}
+              <HomeNotices summary={summary} />
               <RoutineList summary={summary} onStartReview={startDailyReview} />
               <MemoryStrengthCard memory={summary.memory} />
             </>

@@ -7,8 +7,8 @@ import type { Language } from '../domain/catalog';
 import { countQueuedCards, limitQueueSize, type CardCounts, type QueueSize } from '../domain/queue';
 import type { Quota } from '../domain/quota';
 import { calculateMemoryStrength } from '../domain/retention';
+import { getFinalReview, type FinalReview } from './finalReview';
 import { getToday } from './localTime';
-import { getQuota } from './quota';
 import { getQueueStatus } from './reviewQueue';
 import type { Services } from './services';
 import { getDailyTheory, type TheoryDetail } from './theories';
@@ -30,6 +30,7 @@ export interface HomeSummary {
   quota: Quota;
   /** Cut to the remaining quota. */
   queueSize: QueueSize;
+  finalReview: FinalReview | null;
   routine: RoutineProgress;
   dailyTheory: TheoryDetail | null;
   /** Today's best run that has an answer. */
@@ -59,10 +60,10 @@ export function getStreakDays({ database, clock }: Services): Promise<number> {
 
 export async function getHomeSummary(services: Services, language: Language): Promise<HomeSummary> {
   const today = getToday(services.clock);
-  const [queueStatus, quota, dailyTheory, challengeScores, todayTotals, streakDays, memory] =
+  const [queueStatus, finalReview, dailyTheory, challengeScores, todayTotals, streakDays, memory] =
     await Promise.all([
       getQueueStatus(services),
-      getQuota(services),
+      getFinalReview(services),
       getDailyTheory(services, language),
       listChallengeScores(services.database, today),
       getTotals(services.database, today, today),
@@ -70,16 +71,16 @@ export async function getHomeSummary(services: Services, language: Language): Pr
       getMemorySummary(services),
     ]);
   const bestChallengeScore = challengeScores.find(score => score.answeredCount > 0) ?? null;
-  const queueSize = limitQueueSize(queueStatus.queueSize, quota.remainingCardCount);
+  const queueSize = limitQueueSize(queueStatus.queueSize, queueStatus.quota.remainingCardCount);
   const routine = {
     isTheoryDone: dailyTheory?.lastReadOn === today,
     isChallengeDone: bestChallengeScore !== null,
     isReviewDone: countQueuedCards(queueSize) === 0,
   };
   return {
-    cardCounts: queueStatus.cardCounts,
-    quota,
+    ...queueStatus,
     queueSize,
+    finalReview,
     routine,
     dailyTheory,
     bestChallengeScore,

@@ -2,23 +2,36 @@ import { getCardCounts, listDueCards, listNewCards } from '../database/queueRepo
 import { listTheoryOutlines } from '../database/theoryRepository';
 import type { SubjectId } from '../domain/catalog';
 import { selectNewCardIds } from '../domain/newCardOrder';
-import { calculateQueueSize, type CardCounts, type QueueSize } from '../domain/queue';
+import {
+  calculateQueueSize,
+  EXTRA_CARD_COUNT,
+  type CardCounts,
+  type QueueSize,
+} from '../domain/queue';
+import type { Quota } from '../domain/quota';
 import { getToday } from './localTime';
 import { getProfile } from './profile';
+import { getQuota } from './quota';
 import type { Services } from './services';
 
 export interface QueueStatus {
   cardCounts: CardCounts;
+  quota: Quota;
   /** Before the quota is applied. */
   queueSize: QueueSize;
 }
 
 export async function getQueueStatus(services: Services): Promise<QueueStatus> {
-  const [cardCounts, profile] = await Promise.all([
+  const [cardCounts, profile, quota] = await Promise.all([
     getCardCounts(services.database, getToday(services.clock)),
     getProfile(services),
+    getQuota(services),
   ]);
-  return { cardCounts, queueSize: calculateQueueSize(cardCounts, profile.newCardsPerDay) };
+  return {
+    cardCounts,
+    quota,
+    queueSize: calculateQueueSize(cardCounts, profile.newCardsPerDay, quota.tier),
+  };
 }
 
 /** Lists the next `limit` unseen cards in learning order, from `subjectId` alone if it is given. */
@@ -46,5 +59,13 @@ export async function listDailyCardIds(services: Services): Promise<string[]> {
     listDueCards(services.database, getToday(services.clock)),
     listNewCardIds(services, queueSize.newCount),
   ]);
-  return [...dueCards.map(card => card.id), ...newCardIds];
+  return [...dueCards.slice(0, queueSize.dueCount).map(card => card.id), ...newCardIds];
+}
+
+/** Lists a few cards beyond today's queue: the rest of the backlog if there is one, else new cards. */
+export async function listExtraCardIds(services: Services): Promise<string[]> {
+  const dueCards = await listDueCards(services.database, getToday(services.clock));
+  return dueCards.length > 0
+    ? dueCards.slice(0, EXTRA_CARD_COUNT).map(card => card.id)
+    : listNewCardIds(services, EXTRA_CARD_COUNT);
 }

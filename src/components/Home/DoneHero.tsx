@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateAccuracy } from '../../domain/answerTotals';
-import { EXTRA_NEW_CARD_COUNT } from '../../domain/queue';
+import { EXTRA_CARD_COUNT } from '../../domain/queue';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { HomeSummary } from '../../services/homeSummary';
 import { AppText } from '../AppText';
@@ -23,9 +23,10 @@ export function DoneHero({ summary, onLearnMore }: DoneHeroProps): ReactElement 
   const { cardCounts, todayTotals, quota } = summary;
   const accuracy = calculateAccuracy(todayTotals);
   const isQuotaReached = quota.remainingCardCount === 0;
+  const hasBacklog = cardCounts.dueCount > 0;
   const extraCount = Math.min(
-    EXTRA_NEW_CARD_COUNT,
-    cardCounts.unseenCount,
+    EXTRA_CARD_COUNT,
+    hasBacklog ? cardCounts.dueCount : cardCounts.unseenCount,
     quota.remainingCardCount,
   );
   return (
@@ -46,8 +47,8 @@ export function DoneHero({ summary, onLearnMore }: DoneHeroProps): ReactElement 
             label: t('home.done.correct'),
           },
           {
-            value: formatNumber(cardCounts.dueCount + cardCounts.dueTomorrowCount),
-            label: t('home.done.tomorrow'),
+            value: formatNumber(hasBacklog ? cardCounts.dueCount : cardCounts.dueTomorrowCount),
+            label: t(hasBacklog ? 'home.done.stillDue' : 'home.done.tomorrow'),
           },
         ]}
       />
@@ -58,7 +59,9 @@ export function DoneHero({ summary, onLearnMore }: DoneHeroProps): ReactElement 
           label={
             isQuotaReached
               ? t('home.done.keepGoing')
-              : t('home.done.learnMore', { count: extraCount })
+              : t(hasBacklog ? 'home.done.reviewMore' : 'home.done.learnMore', {
+                  count: extraCount,
+                })
           }
           onPress={onLearnMore}
         />

@@ -8,6 +8,7 @@ import { useAppTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { ListCard } from '../ListCard';
 import { ProgressRing } from '../ProgressRing';
+import { HomeShortcuts } from './HomeShortcuts';
 
 export function MemoryStrengthCard({ memory }: { memory: MemorySummary }): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function MemoryStrengthCard({ memory }: { memory: MemorySummary }): React
           </AppText>
         </View>
       </View>
+      <HomeShortcuts />
     </ListCard>
   );
 }

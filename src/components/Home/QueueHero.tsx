@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BACKLOG_LIMIT, countQueuedCards, estimateReviewMinutes } from '../../domain/queue';
+import { countQueuedCards, estimateReviewMinutes } from '../../domain/queue';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { HomeSummary } from '../../services/homeSummary';
 import { layout } from '../../theme/layout';
@@ -20,14 +20,17 @@ interface QueueHeroProps {
 export function QueueHero({ summary, onStartReview }: QueueHeroProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { dueCount, newCount, areNewCardsPaused } = summary.queueSize;
+  const { dueCount, newCount, catchUpDayCount } = summary.queueSize;
   const count = countQueuedCards(summary.queueSize);
   const isMixed = dueCount > 0 && newCount > 0;
-  const beyondQuotaCount = summary.cardCounts.dueCount - dueCount;
+  const beyondQuotaCount =
+    summary.quota.tier === 'free' && catchUpDayCount === null
+      ? summary.cardCounts.dueCount - dueCount
+      : 0;
   const notes = [
     isMixed && t('home.queue.breakdown', { dueCount, newCount }),
     beyondQuotaCount > 0 && t('home.queue.beyondQuota', { count: beyondQuotaCount }),
-    areNewCardsPaused && t('home.queue.newCardsPaused', { count: BACKLOG_LIMIT }),
+    catchUpDayCount !== null && t('home.queue.catchUp', { count: catchUpDayCount }),
   ].filter(Boolean);
 
   return (

@@ -7,6 +7,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FREE_CHALLENGES_PER_DAY } from '../../domain/quota';
+import { useOpenChallenge } from '../../hooks/useOpenChallenge';
 import { describeReviewEffort } from '../../i18n/descriptions';
 import type { HomeSummary } from '../../services/homeSummary';
 import { ListCard } from '../ListCard';
@@ -26,13 +27,16 @@ function describeChallenge(t: TFunction, { quota, bestChallengeScore }: HomeSumm
     : t('home.routine.challengeUnlimited');
 }
 
-function describeReview(t: TFunction, { cardCounts, queueSize, todayTotals }: HomeSummary): string {
-  if (queueSize.newCount > 0) {
-    return t('home.queue.breakdown', { ...queueSize });
+function describeReview(t: TFunction, { queueSize, todayTotals }: HomeSummary): string {
+  const { dueCount, newCount } = queueSize;
+  if (newCount > 0) {
+    return dueCount > 0
+      ? t('home.queue.breakdown', { dueCount, newCount })
+      : t('home.queue.newOnly', { count: newCount });
   }
-  return cardCounts.dueCount === 0 && todayTotals.reviewCount > 0
+  return dueCount === 0 && todayTotals.reviewCount > 0
     ? describeReviewEffort(t, todayTotals.reviewCount, todayTotals.msTaken)
-    : t('home.routine.reviewDue', { count: cardCounts.dueCount });
+    : t('home.routine.reviewDue', { count: dueCount });
 }
 
 interface RoutineListProps {
@@ -43,6 +47,7 @@ interface RoutineListProps {
 export function RoutineList({ summary, onStartReview }: RoutineListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openChallenge = useOpenChallenge();
   const { dailyTheory, routine } = summary;
   const completionFlags = Object.values(routine);
   const doneIcon = <StatusIcon icon={Check} tone="success" label={t('home.routine.completed')} />;
@@ -74,6 +79,7 @@ export function RoutineList({ summary, onStartReview }: RoutineListProps): React
           title={t('home.routine.challenge')}
           subtitle={describeChallenge(t, summary)}
           trailing={routine.isChallengeDone ? doneIcon : undefined}
+          onPress={openChallenge}
         />
         <ListRow
           icon={Moon}
