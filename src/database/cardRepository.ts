@@ -69,7 +69,7 @@ function parseCardRow({ details, theoryTitle, compareTheoryTitle, ...card }: Car
   return { ...parsedCard, answer, options: [theoryTitle, compareTheoryTitle] };
 }
 
-/** Also returns a retired card, because an open review may still list it. */
+/** Also returns a retired card, whose history remains. */
 export async function getCard(
   database: Database,
   cardId: string,

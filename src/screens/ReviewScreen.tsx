@@ -1,24 +1,34 @@
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ErrorView } from '../components/ErrorView';
 import { LoadingPlaceholder, PlaceholderCard } from '../components/LoadingPlaceholder';
-import { ReviewCard } from '../components/Review/ReviewCard';
+import { CardSide } from '../components/Review/CardSide';
 import { ReviewFooter } from '../components/Review/ReviewFooter';
 import { ReviewSummaryView } from '../components/Review/ReviewSummaryView';
 import { SessionBar } from '../components/Review/SessionBar';
 import { ScreenContainer, ScreenScroll } from '../components/Screen';
+import type { Language } from '../domain/catalog';
 import { useHardwareBack } from '../hooks/useHardwareBack';
-import { useLanguage } from '../hooks/useLanguage';
 import { useServices } from '../hooks/useServices';
+import { trackEvent } from '../services/analytics';
 import { useLearnerStore } from '../store/learnerStore';
 import { createReviewStore, type ReviewOptions } from '../store/reviewStore';
 
 export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): ReactElement {
   const navigation = useNavigation();
   const services = useServices();
-  const language = useLanguage();
-  const [store] = useState(() => createReviewStore(services, route.params, language));
+  const { i18n } = useTranslation();
+  const isFocused = useIsFocused();
+  const [store] = useState(() =>
+    createReviewStore(services, route.params, () => i18n.language as Language),
+  );
   const review = useStore(store);
   const isQuotaReached = useLearnerStore(state => state.quota.remainingCardCount === 0);
   const { attempt, isFinished } = review;
@@ -27,6 +37,9 @@ export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): React
   const hasGrades = review.gradedAttempts.length > 0;
 
   function exitReview(): void {
+    if (hasGrades) {
+      trackEvent(services, 'review_completed');
+    }
     if (isGraded && isQuotaReached) {
       navigation.dispatch(StackActions.replace('Paywall', { reason: 'cardQuota' }));
     } else {
@@ -34,9 +47,12 @@ export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): React
     }
   }
 
+  // A screen opened from the review may have edited or deleted the current card.
   useEffect(() => {
-    store.getState().showNextCard();
-  }, [store]);
+    if (isFocused) {
+      store.getState().refreshCard();
+    }
+  }, [store, isFocused, i18n.language]);
 
   const exitWithoutSummary = useEffectEvent(exitReview);
   useEffect(() => {
@@ -48,7 +64,7 @@ export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): React
   useHardwareBack(isFinished ? exitReview : review.finishReview);
 
   if (isFinished && hasGrades) {
-    return <ReviewSummaryView review={review} cardCount={cardCount} onDone={exitReview} />;
+    return <ReviewSummaryView review={review} onDone={exitReview} />;
   }
   return (
     <ScreenContainer
@@ -64,7 +80,7 @@ export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): React
       footer={attempt && <ReviewFooter review={review} attempt={attempt} isGraded={isGraded} />}
     >
       {attempt ? (
-        <ReviewCard key={`${attempt.id}:${attempt.isRevealed}`} review={review} attempt={attempt} />
+        <CardSide key={`${attempt.id}:${attempt.isRevealed}`} review={review} attempt={attempt} />
       ) : (
         <ScreenScroll>
           {review.retryFailedStep ? (

@@ -10,6 +10,7 @@ import {
 import type { LocalDate } from '../domain/calendar';
 import type { Language, Theory } from '../domain/catalog';
 import { selectDailyTheoryId } from '../domain/dailyTheory';
+import { trackEvent } from './analytics';
 import { getToday } from './localTime';
 import { getProfile } from './profile';
 import { saveRecords } from './records';
@@ -79,8 +80,9 @@ export async function getDailyTheory(
   return theoryId === null ? null : findTheoryDetail(services, theoryId, language);
 }
 
-export function markTheoryRead(services: Services, theoryId: string): Promise<void> {
-  return saveRecords(services, [
+export async function markTheoryRead(services: Services, theoryId: string): Promise<void> {
+  await saveRecords(services, [
     { kind: 'theoryRead', key: theoryId, value: { readOn: getToday(services.clock) } },
   ]);
+  trackEvent(services, 'theory_read');
 }

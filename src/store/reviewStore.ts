@@ -1,14 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getCard } from '../database/cardRepository';
-import { getCardState } from '../database/cardStateRepository';
 import type { CardResponse } from '../domain/cardResponse';
-import type { CardState } from '../domain/cardState';
-import type { Card, Language } from '../domain/catalog';
+import type { Language } from '../domain/catalog';
 import type { ReviewMode } from '../domain/reviewLog';
 import type { GradedCard } from '../domain/reviewSummary';
 import { getNextSchedule, type Grade } from '../domain/scheduler';
 import { getQuota } from '../services/quota';
+import { findReviewCard, type ReviewCard } from '../services/reviewCard';
 import { recordAnswer, setLogFlag } from '../services/reviewLogs';
 import type { Services } from '../services/services';
 
@@ -19,11 +17,9 @@ export type ReviewOptions = {
 };
 
 /** One showing of a card. Its `id` becomes the id of the log. */
-export interface CardAttempt {
+export interface CardAttempt extends ReviewCard {
   id: string;
   cardIndex: number;
-  card: Card;
-  cardState: CardState;
   startedAtMonotonicMs: number;
   hintsUsed: number;
   typedText: string;
@@ -42,9 +38,12 @@ export interface ReviewState {
   attempt: CardAttempt | null;
   gradedAttempts: GradedAttempt[];
   isFinished: boolean;
+  isClosedEarly: boolean;
   /** Set while the latest step has failed. */
   retryFailedStep: (() => Promise<void>) | null;
   showNextCard(): Promise<void>;
+  /** Loads the first card, or reloads the current one and skips it if it left the review. */
+  refreshCard(): Promise<void>;
   showHint(): void;
   setTypedText(text: string): void;
   revealAnswer(response: CardResponse | null): void;
@@ -53,41 +52,42 @@ export interface ReviewState {
   finishReview(): void;
 }
 
+function createAttempt(
+  reviewCard: ReviewCard,
+  cardIndex: number,
+  startedAtMonotonicMs: number,
+): CardAttempt {
+  return {
+    ...reviewCard,
+    id: createUuid(),
+    cardIndex,
+    startedAtMonotonicMs,
+    hintsUsed: 0,
+    typedText: '',
+    isRevealed: false,
+    isRestored: false,
+    response: null,
+  };
+}
+
 export function createReviewStore(
   services: Services,
   { mode, cardIds }: ReviewOptions,
-  language: Language,
+  getLanguage: () => Language,
 ): StoreApi<ReviewState> {
-  const { database, clock } = services;
+  const { clock } = services;
   let isStepRunning = false;
 
-  /** Returns the state that shows the card at `cardIndex`, or that ends the review. */
-  async function loadCardAt(cardIndex: number): Promise<Partial<ReviewState>> {
-    if (cardIndex === cardIds.length) {
-      return { isFinished: true };
+  /** Returns the state that shows the first reviewable card from `startIndex`, or ends the review. */
+  async function loadCardFrom(startIndex: number): Promise<Partial<ReviewState>> {
+    const hasQuota = mode === 'ungraded' || (await getQuota(services)).remainingCardCount > 0;
+    for (let cardIndex = startIndex; hasQuota && cardIndex < cardIds.length; cardIndex += 1) {
+      const reviewCard = await findReviewCard(services, cardIds[cardIndex], getLanguage());
+      if (reviewCard) {
+        return { attempt: createAttempt(reviewCard, cardIndex, clock.getMonotonicMs()) };
+      }
     }
-    const [card, cardState, quota] = await Promise.all([
-      getCard(database, cardIds[cardIndex], language),
-      getCardState(database, cardIds[cardIndex]),
-      getQuota(services),
-    ]);
-    if (mode !== 'ungraded' && quota.remainingCardCount === 0) {
-      return { isFinished: true };
-    }
-    return {
-      attempt: {
-        id: createUuid(),
-        cardIndex,
-        card,
-        cardState,
-        startedAtMonotonicMs: clock.getMonotonicMs(),
-        hintsUsed: 0,
-        typedText: '',
-        isRevealed: false,
-        isRestored: false,
-        response: null,
-      },
-    };
+    return { isFinished: true };
   }
 
   async function saveGrade(
@@ -137,11 +137,26 @@ export function createReviewStore(
       attempt: null,
       gradedAttempts: [],
       isFinished: false,
+      isClosedEarly: false,
       retryFailedStep: null,
 
       showNextCard() {
         const { attempt } = get();
-        return runStep(() => loadCardAt(attempt ? attempt.cardIndex + 1 : 0));
+        return runStep(() => loadCardFrom(attempt ? attempt.cardIndex + 1 : 0));
+      },
+
+      async refreshCard() {
+        const { attempt, isFinished, showNextCard } = get();
+        if (attempt === null) {
+          await showNextCard();
+        } else if (!isFinished) {
+          await runStep(async () => {
+            const reviewCard = await findReviewCard(services, attempt.card.id, getLanguage());
+            return reviewCard
+              ? { attempt: { ...(get().attempt ?? attempt), ...reviewCard } }
+              : loadCardFrom(attempt.cardIndex + 1);
+          });
+        }
       },
 
       showHint: () =>
@@ -158,7 +173,7 @@ export function createReviewStore(
         if (attempt?.isRevealed && !isFinished && mode !== 'ungraded') {
           await runStep(async () => {
             const gradedAttempt = await saveGrade(attempt, grade, mode);
-            const nextState = await loadCardAt(attempt.cardIndex + 1);
+            const nextState = await loadCardFrom(attempt.cardIndex + 1);
             return { ...nextState, gradedAttempts: [...gradedAttempts, gradedAttempt] };
           });
         }
@@ -181,12 +196,13 @@ export function createReviewStore(
               },
               gradedAttempts: gradedAttempts.slice(0, -1),
               isFinished: false,
+              isClosedEarly: false,
             };
           });
         }
       },
 
-      finishReview: () => set({ isFinished: true, retryFailedStep: null }),
+      finishReview: () => set({ isFinished: true, isClosedEarly: true, retryFailedStep: null }),
     };
   });
 }

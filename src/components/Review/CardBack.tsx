@@ -12,6 +12,7 @@ import { useAppTheme } from '../../theme/theme';
 import type { TextVariant } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import { CardNote } from '../CardActions/CardNote';
 import { Divider } from '../Divider';
 import { InlineBanner } from '../InlineBanner';
 import { ListRow } from '../ListRow';
@@ -24,15 +25,21 @@ function selectAnswerVariant(answer: string): TextVariant {
   return answer.length <= 110 ? 'title' : 'heading';
 }
 
-export function CardBack({ attempt }: { attempt: CardAttempt }): ReactElement {
+interface CardBackProps {
+  attempt: CardAttempt;
+  onCardChange: () => void;
+}
+
+export function CardBack({ attempt, onCardChange }: CardBackProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
-  const { card, hintsUsed, response } = attempt;
+  const { card, note, hintsUsed, response } = attempt;
   const { theoryId } = card;
   return (
     <Flashcard
-      subjectId={card.subjectId}
+      card={card}
+      onCardChange={onCardChange}
       status={
         hintsUsed > 0 && (
           <Badge
@@ -74,6 +81,7 @@ export function CardBack({ attempt }: { attempt: CardAttempt }): ReactElement {
           </View>
         </View>
         {card.explanation !== '' && <AppText>{card.explanation}</AppText>}
+        {note !== null && <CardNote note={note} />}
       </View>
       {theoryId !== null && (
         <ListRow

@@ -14,10 +14,16 @@ import { Flashcard } from './Flashcard';
 interface CardFrontProps {
   attempt: CardAttempt;
   onChangeText: (text: string) => void;
+  onCardChange: () => void;
   onRespond: (response: CardResponse) => void;
 }
 
-export function CardFront({ attempt, onChangeText, onRespond }: CardFrontProps): ReactElement {
+export function CardFront({
+  attempt,
+  onChangeText,
+  onCardChange,
+  onRespond,
+}: CardFrontProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { card, cardState, hintsUsed, typedText } = attempt;
@@ -28,7 +34,8 @@ export function CardFront({ attempt, onChangeText, onRespond }: CardFrontProps):
     : t('review.newCard');
   return (
     <Flashcard
-      subjectId={card.subjectId}
+      card={card}
+      onCardChange={onCardChange}
       status={
         <AppText variant="footnote" color="textMuted">
           {status}

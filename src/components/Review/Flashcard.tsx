@@ -1,32 +1,40 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { SubjectId } from '../../domain/catalog';
+import type { Card } from '../../domain/catalog';
 import { layout } from '../../theme/layout';
 import { createStyleHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
+import { CardActionsButton } from '../CardActions/CardActionsButton';
 import { SubjectBadge } from '../SubjectBadge';
 import { SurfaceCard } from '../SurfaceCard';
 import { TapGuard } from '../TapGuard';
 
 interface FlashcardProps {
-  subjectId: SubjectId;
+  card: Card;
   /** Shown opposite the subject. */
   status: ReactNode;
+  onCardChange: () => void;
 }
 
 /** The frame of both sides of a card, drawn as the top of a deck. */
 export function Flashcard({
-  subjectId,
+  card,
   status,
+  onCardChange,
   children,
 }: PropsWithChildren<FlashcardProps>): ReactElement {
   const styles = useStyles();
   return (
     <TapGuard style={layout.grow}>
       <SurfaceCard variant="large" style={styles.card}>
-        <View style={layout.spreadRow}>
-          <SubjectBadge subjectId={subjectId} />
-          {status}
+        <View style={styles.header}>
+          <View style={[layout.spreadRow, layout.fill]}>
+            <SubjectBadge subjectId={card.subjectId} />
+            {status}
+          </View>
+          <View style={styles.actions}>
+            <CardActionsButton variant="plain" card={card} onSheetClose={onCardChange} />
+          </View>
         </View>
         {children}
       </SurfaceCard>
@@ -38,6 +46,8 @@ export function Flashcard({
 
 const useStyles = createStyleHook(({ colors }) => ({
   card: { flexGrow: 1, gap: 16, padding: SPACING.flashcardPadding },
+  header: { flexDirection: 'row' },
+  actions: { marginVertical: -9, marginRight: -12 },
   edge: { height: 8, borderBottomLeftRadius: 8, borderBottomRightRadius: 8 },
   secondCard: { marginHorizontal: 22, backgroundColor: colors.accent },
   thirdCard: { marginHorizontal: 38, backgroundColor: colors.surfaceInverse },

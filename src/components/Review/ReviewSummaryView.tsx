@@ -22,15 +22,10 @@ import { GradeDistribution } from './GradeDistribution';
 
 interface ReviewSummaryViewProps {
   review: ReviewState;
-  cardCount: number;
   onDone: () => void;
 }
 
-export function ReviewSummaryView({
-  review,
-  cardCount,
-  onDone,
-}: ReviewSummaryViewProps): ReactElement {
+export function ReviewSummaryView({ review, onDone }: ReviewSummaryViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { remainingCardCount } = useQuota();
@@ -61,7 +56,7 @@ export function ReviewSummaryView({
         <View style={styles.group}>
           <Artwork name="done" width="100%" height={176} />
           <AppText role="heading" variant="titleLarge" align="center">
-            {t(gradedCount === cardCount ? 'review.summary.title' : 'review.summary.partialTitle')}
+            {t(review.isClosedEarly ? 'review.summary.partialTitle' : 'review.summary.title')}
           </AppText>
           <AppText color="textMuted" align="center" style={styles.subtitle}>
             {describeReviewEffort(t, gradedCount, msTaken)}

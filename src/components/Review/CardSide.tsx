@@ -8,13 +8,13 @@ import { ScreenScroll } from '../Screen';
 import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
 
-interface ReviewCardProps {
+interface CardSideProps {
   review: ReviewState;
   attempt: CardAttempt;
 }
 
 /** One side of a card. Give each side its own `key`, so that it starts at the top and empty. */
-export function ReviewCard({ review, attempt }: ReviewCardProps): ReactElement {
+export function CardSide({ review, attempt }: CardSideProps): ReactElement {
   const { card, isRevealed, hintsUsed } = attempt;
   const scrollRef = useScrollToEnd(isRevealed ? 0 : hintsUsed);
   const announcement = isRevealed ? card.answer : card.prompt;
@@ -24,13 +24,14 @@ export function ReviewCard({ review, attempt }: ReviewCardProps): ReactElement {
     <ScreenScroll ref={scrollRef}>
       {isRevealed ? (
         <EntranceView entrance={attempt.isRestored ? 'fromLeft' : 'fade'} style={layout.grow}>
-          <CardBack attempt={attempt} />
+          <CardBack attempt={attempt} onCardChange={review.refreshCard} />
         </EntranceView>
       ) : (
         <EntranceView entrance="fromRight" style={layout.grow}>
           <CardFront
             attempt={attempt}
             onChangeText={review.setTypedText}
+            onCardChange={review.refreshCard}
             onRespond={review.revealAnswer}
           />
         </EntranceView>

@@ -1,0 +1,16 @@
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InlineBanner } from '../InlineBanner';
+
+export function CardNote({ note }: { note: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <InlineBanner
+      tone="accentSubtle"
+      icon={StickyNote}
+      title={t('cardActions.note.title')}
+      message={note}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { noop } from 'es-toolkit/function';
+import { v4 as createUuid } from 'uuid';
+import {
+  buildCardReportDeletion,
+  buildCardReportInsert,
+  listCardReports,
+} from '../database/cardReportRepository';
+import type { CardReport } from '../domain/cardReport';
+import type { Services } from './services';
+
+/** A report leaves the queue once the server acknowledges it. One failure does not hold up the rest. */
+export async function uploadCardReports({ api, database }: Services): Promise<void> {
+  const reports = await listCardReports(database);
+  await Promise.all(
+    reports.map(async report => {
+      await api.request('post', '/card-reports', { body: report });
+      await database.commitStatements(buildCardReportDeletion(report.id));
+    }),
+  );
+}
+
+/** Resolves once `report` is queued. A failed upload is retried on reconnect and on foreground. */
+export async function submitCardReport(
+  services: Services,
+  report: Omit<CardReport, 'id'>,
+): Promise<void> {
+  await services.database.commitStatements(buildCardReportInsert({ id: createUuid(), ...report }));
+  uploadCardReports(services).catch(noop);
+}
