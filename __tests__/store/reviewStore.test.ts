@@ -1,0 +1,112 @@
+import { listCardLogs } from '../../src/database/reviewLogRepository';
+import { GRADE } from '../../src/domain/scheduler';
+import { setCardFlag } from '../../src/services/cardAnnotations';
+import { updateProfile } from '../../src/services/profile';
+import { createReviewStore } from '../../src/store/reviewStore';
+import { createTestServices, gradeCard } from '../support/services';
+
+const CARD_IDS = ['piaget-flash', 'piaget-mcq', 'piaget-blank'];
+let services;
+let getReview;
+
+const listLogs = () => listCardLogs(services.database, CARD_IDS);
+
+async function revealAndGrade(grade = GRADE.knewIt) {
+  getReview().revealAnswer(null);
+  await getReview().gradeCard(grade);
+}
+
+beforeEach(async () => {
+  services = await createTestServices();
+  getReview = createReviewStore(
+    services,
+    { mode: 'review', cardIds: CARD_IDS },
+    () => 'en',
+  ).getState;
+  await getReview().refreshCard();
+});
+
+describe('the review store', () => {
+  it('ignores a grade before the answer is revealed', async () => {
+    await getReview().gradeCard(GRADE.perfect);
+
+    expect(await listLogs()).toEqual([]);
+  });
+
+  it('shows at most the hints that the card has', () => {
+    Array.from({ length: 4 }).forEach(getReview().showHint);
+
+    expect(getReview().attempt.hintsUsed).toBe(3);
+  });
+
+  it('logs a wrong answer with the grade that overrides it', async () => {
+    getReview().revealAnswer({ text: 'North', optionIndex: 0, isCorrect: false });
+
+    await getReview().gradeCard(GRADE.knewIt);
+
+    expect(await listLogs()).toMatchObject([{ correct: false, grade: 2 }]);
+  });
+
+  it('edge case: double tap during a slow write stores one log', async () => {
+    services.sqlConnection.pauseStatements('INTO review_logs');
+    const firstTap = revealAndGrade(GRADE.perfect);
+    await getReview().gradeCard(GRADE.perfect);
+
+    services.sqlConnection.resumeStatements();
+    await firstTap;
+
+    expect(await listLogs()).toMatchObject([{ cardId: 'piaget-flash' }]);
+    expect(getReview().attempt).toMatchObject({ cardIndex: 1, isRevealed: false });
+  });
+
+  it('edge case: clock change does not affect msTaken', async () => {
+    services.clock.advanceTime(7000);
+    services.clock.setTime('2027-03-02T07:30:00+09:00');
+
+    await revealAndGrade();
+
+    expect(await listLogs()).toMatchObject([{ msTaken: 7000 }]);
+  });
+
+  it('undoes several grades in turn', async () => {
+    await revealAndGrade();
+    await revealAndGrade();
+
+    await getReview().undoGrade();
+    await getReview().undoGrade();
+
+    expect(getReview().attempt.cardIndex).toBe(0);
+    expect(await listLogs()).toMatchObject([{ isVoided: true }, { isVoided: true }]);
+  });
+
+  it('keeps the hints of a card that undo brings back', async () => {
+    getReview().showHint();
+    await revealAndGrade();
+
+    await getReview().undoGrade();
+
+    expect(getReview().attempt.hintsUsed).toBe(1);
+  });
+
+  it('skips the current card once it is suspended', async () => {
+    await setCardFlag(services, { cardId: 'piaget-flash', kind: 'suspension', isSet: true });
+
+    await getReview().refreshCard();
+
+    expect(getReview().attempt.card.id).toBe('piaget-mcq');
+  });
+
+  it('ends after the open card when the trial expires past the free quota', async () => {
+    for (let index = 0; index < 30; index += 1) {
+      await gradeCard(services, 'tyler-flash', 'knewIt');
+    }
+    await updateProfile(services, { trialStartedAt: '2027-01-01T00:00:00.000Z' });
+
+    await revealAndGrade();
+
+    expect(getReview()).toMatchObject({
+      isFinished: true,
+      gradedAttempts: [{ dueAt: '2027-03-03' }],
+    });
+  });
+});
