@@ -4,3 +4,8 @@ import { normalizeText } from '../domain/answerMatcher';
 export function buildSearchText(fields: string[]): string {
   return fields.map(normalizeText).join(' ');
 }
+
+/** Requires each of `searchTerms` in the `search_text` column, with one placeholder a term. */
+export function buildSearchCondition(searchTerms: string[]): string {
+  return searchTerms.map(() => 'instr(search_text, ?)').join(' AND ') || '1';
+}

@@ -6,8 +6,10 @@ import { ButtonRow } from '../components/ButtonRow';
 import { PlaceholderCard } from '../components/LoadingPlaceholder';
 import { QueryView } from '../components/QueryView';
 import { AppBar, ScreenContainer, ScreenScroll } from '../components/Screen';
-import { StateView } from '../components/StateView';
+import { RecallLink } from '../components/Theory/RecallLink';
+import { RetiredTheoryView } from '../components/Theory/RetiredTheoryView';
 import { TheoryArticle } from '../components/Theory/TheoryArticle';
+import { TheoryCardList } from '../components/Theory/TheoryCardList';
 import { useLocalMutation } from '../hooks/queries/useLocalMutation';
 import { useTheoryDetail } from '../hooks/queries/useTheoryDetail';
 import { useStartReview } from '../hooks/useStartReview';
@@ -16,7 +18,7 @@ import { useToday } from '../store/learnerStore';
 
 type TheoryScreenProps = StaticScreenProps<{
   theoryId: string;
-  /** From a `review`, the screen has no actions, so that a second review cannot start. */
+  /** From a `review`, the screen has no footer, so that a second review cannot start. */
   source: 'daily' | 'library' | 'review';
 }>;
 
@@ -66,13 +68,13 @@ export function TheoryScreen({ route }: TheoryScreenProps): ReactElement {
         <QueryView query={theoryQuery} placeholder={<PlaceholderCard bodyHeight={480} />}>
           {theory =>
             theory ? (
-              <TheoryArticle theory={theory} onOpenTheory={openComparedTheory} />
+              <>
+                <TheoryArticle theory={theory} onOpenTheory={openComparedTheory} />
+                <RecallLink theoryId={theoryId} />
+                {source === 'library' && <TheoryCardList theoryId={theoryId} />}
+              </>
             ) : (
-              <StateView
-                artwork="empty"
-                title={t('theory.retiredTitle')}
-                message={t('theory.retiredMessage')}
-              />
+              <RetiredTheoryView />
             )
           }
         </QueryView>

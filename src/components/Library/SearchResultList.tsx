@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { LibraryCard } from '../../domain/library';
+import type { LibrarySearch } from '../../hooks/queries/useLibrarySearch';
+import type { TheoryProgress } from '../../services/library';
+import { SPACING } from '../../theme/tokens';
+import { PlaceholderList } from '../LoadingPlaceholder';
+import { QueryView } from '../QueryView';
+import { ScreenList } from '../Screen';
+import { SectionHeader } from '../SectionHeader';
+import { CardRow } from './CardRow';
+import { ListHeader } from './ListHeader';
+import { ListSegment } from './ListSegment';
+import { TheoryRow } from './TheoryRow';
+
+type SearchItem = TheoryProgress | LibraryCard;
+
+// Each keystroke replaces the rows, so few are kept mounted outside the viewport.
+const WINDOW_SIZE = 5;
+
+function SearchRow({ item, showsNote }: { item: SearchItem; showsNote: boolean }): ReactElement {
+  const navigation = useNavigation();
+  return 'title' in item ? (
+    <TheoryRow
+      theory={item}
+      onPress={() => navigation.navigate('Theory', { theoryId: item.id, source: 'library' })}
+    />
+  ) : (
+    <CardRow card={item} subtitle={showsNote ? item.note : item.answer} />
+  );
+}
+
+const MemoizedSearchRow = memo(SearchRow);
+
+interface SearchResultListProps {
+  search: LibrarySearch;
+  header?: ReactNode;
+  emptyState: ReactElement;
+}
+
+/** Lists the matching theories and then the matching cards, each under its count. */
+export function SearchResultList({
+  search: { resultQuery, loadNextPage },
+  header,
+  emptyState,
+}: SearchResultListProps): ReactElement {
+  const { t } = useTranslation();
+  const result = resultQuery.isSuccess ? resultQuery.data : null;
+  const { theories = [], cards = [], cardCount = 0 } = result ?? {};
+
+  const renderItem = ({ item, index }: { item: SearchItem; index: number }): ReactElement => {
+    const isTheory = index < theories.length;
+    const sectionIndex = isTheory ? index : index - theories.length;
+    const count = isTheory ? theories.length : cardCount;
+    return (
+      <>
+        {sectionIndex === 0 && (
+          <View style={[styles.sectionHeader, index > 0 && styles.secondSection]}>
+            <SectionHeader
+              title={t(isTheory ? 'library.theoryCount' : 'library.cardCount', { count })}
+            />
+          </View>
+        )}
+        <ListSegment index={sectionIndex} itemCount={count}>
+          <MemoizedSearchRow item={item} showsNote={result?.scope.filter === 'noted'} />
+        </ListSegment>
+      </>
+    );
+  };
+
+  return (
+    <ScreenList<SearchItem>
+      data={[...theories, ...cards]}
+      keyExtractor={item => `${'title' in item ? 'theory' : 'card'}/${item.id}`}
+      renderItem={renderItem}
+      windowSize={WINDOW_SIZE}
+      onEndReached={loadNextPage}
+      onScrollBeginDrag={Keyboard.dismiss}
+      ListHeaderComponent={header ? <ListHeader>{header}</ListHeader> : null}
+      ListEmptyComponent={
+        <QueryView query={resultQuery} placeholder={<PlaceholderList rowCount={6} />}>
+          {() => emptyState}
+        </QueryView>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionHeader: { paddingBottom: SPACING.stackGap },
+  secondSection: { paddingTop: SPACING.stackGap },
+});

@@ -1,0 +1,57 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SUBJECT_IDS, type SubjectId } from '../../domain/catalog';
+import { layout } from '../../theme/layout';
+import { SUBJECT_ICONS } from '../../theme/subjectIcons';
+import { useAppTheme } from '../../theme/theme';
+import { BottomSheet } from '../BottomSheet';
+import { ChoiceChip } from '../ChoiceChip';
+import { ListCard } from '../ListCard';
+import { ListRow } from '../ListRow';
+
+interface SubjectFieldProps {
+  selectedId: SubjectId;
+  onChange: (subjectId: SubjectId) => void;
+}
+
+export function SubjectField({ selectedId, onChange }: SubjectFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectSubject = (subjectId: SubjectId): void => {
+    onChange(subjectId);
+    setIsOpen(false);
+  };
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon={SUBJECT_ICONS[selectedId]}
+          tone={selectedId}
+          title={t('ownCards.subject')}
+          value={t(`common.subjects.${selectedId}`)}
+          trailing={<ChevronDown size={18} color={colors.borderStrong} />}
+          onPress={() => setIsOpen(true)}
+        />
+      </ListCard>
+      {isOpen && (
+        <BottomSheet title={t('ownCards.subject')} onClose={() => setIsOpen(false)}>
+          <View role="radiogroup" style={layout.grid}>
+            {SUBJECT_IDS.map(subjectId => (
+              <ChoiceChip
+                key={subjectId}
+                role="radio"
+                tone={subjectId}
+                label={t(`common.subjects.${subjectId}`)}
+                isSelected={subjectId === selectedId}
+                onPress={() => selectSubject(subjectId)}
+              />
+            ))}
+          </View>
+        </BottomSheet>
+      )}
+    </>
+  );
+}

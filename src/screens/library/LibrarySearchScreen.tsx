@@ -1,0 +1,51 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterChips } from '../../components/Library/FilterChips';
+import { hasPracticeCards, PracticeButton } from '../../components/Library/PracticeButton';
+import { SearchField } from '../../components/Library/SearchField';
+import { SearchResultList } from '../../components/Library/SearchResultList';
+import { AppBar, ScreenContainer } from '../../components/Screen';
+import { StateView } from '../../components/StateView';
+import type { SubjectId } from '../../domain/catalog';
+import type { CardFilter } from '../../domain/library';
+import { useLibrarySearch } from '../../hooks/queries/useLibrarySearch';
+
+type LibrarySearchScreenProps = StaticScreenProps<{
+  subjectId?: SubjectId;
+  /** The initial filter. Without one, the screen opens with the keyboard. */
+  filter?: CardFilter;
+}>;
+
+export function LibrarySearchScreen({ route }: LibrarySearchScreenProps): ReactElement {
+  const { subjectId, filter: initialFilter } = route.params;
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(initialFilter ?? 'all');
+  const search = useLibrarySearch({ query, filter, subjectId });
+  const result = search.resultQuery.data;
+  const emptyText =
+    query.trim() === ''
+      ? { title: t('library.emptyTitle'), message: t(`library.emptyMessages.${filter}`) }
+      : { title: t('library.noMatchesTitle'), message: t('library.noMatchesMessage') };
+  return (
+    <ScreenContainer
+      header={<AppBar title={t(subjectId ? `common.subjects.${subjectId}` : 'library.search')} />}
+      footer={
+        filter !== 'all' &&
+        hasPracticeCards(result) && <PracticeButton scope={result.scope} counts={result} />
+      }
+    >
+      <SearchResultList
+        search={search}
+        header={
+          <>
+            <SearchField query={query} autoFocus={!initialFilter} onChange={setQuery} />
+            <FilterChips selectedFilter={filter} onChange={setFilter} />
+          </>
+        }
+        emptyState={<StateView artwork="empty" {...emptyText} />}
+      />
+    </ScreenContainer>
+  );
+}
