@@ -4,6 +4,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 import { AppearanceProvider } from './src/components/AppearanceProvider';
 import { Snackbar } from './src/components/Snackbar';
+import { useAccountLifecycle } from './src/hooks/useAccountLifecycle';
 import { useLocalDataRefresh } from './src/hooks/useLocalDataRefresh';
 import { ServicesContext, useServices } from './src/hooks/useServices';
 import { useSetting } from './src/hooks/useSetting';
@@ -28,6 +29,7 @@ function InitializedApp(): ReactElement {
   const theme = useSetting('theme');
   const language = useSetting('language');
   useLocalDataRefresh();
+  useAccountLifecycle();
   return (
     <AppearanceProvider platform={services} theme={theme} language={language}>
       <ErrorBoundary FallbackComponent={RenderFailure}>

@@ -24,3 +24,10 @@ export async function buildLearnerDataDeletion(database: Database): Promise<SqlS
     ...catalogVersionEntry.buildUpdate(await catalogVersionEntry.getValue(database)),
   ];
 }
+
+export async function countStudiedCards(database: Database): Promise<number> {
+  const [{ cardCount }] = await database.selectRows<{ cardCount: number }>(
+    'SELECT count(due_at) AS cardCount FROM active_cards',
+  );
+  return cardCount;
+}

@@ -105,12 +105,13 @@ export interface ChangeCounts {
 
 export async function countChanges(
   database: Database,
-  syncStatus: SyncStatus,
+  ...syncStatuses: SyncStatus[]
 ): Promise<ChangeCounts> {
+  const condition = `sync_status IN (${syncStatuses.map(() => '?').join(', ')})`;
   const [counts] = await database.selectRows<ChangeCounts>(
-    `SELECT (SELECT count(*) FROM review_logs WHERE sync_status = ?) AS answerCount,
-      (SELECT count(*) FROM records WHERE sync_status = ?) AS recordCount`,
-    [syncStatus, syncStatus],
+    `SELECT (SELECT count(*) FROM review_logs WHERE ${condition}) AS answerCount,
+      (SELECT count(*) FROM records WHERE ${condition}) AS recordCount`,
+    [...syncStatuses, ...syncStatuses],
   );
   return counts;
 }

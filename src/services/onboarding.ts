@@ -1,3 +1,4 @@
+import { trackEvent } from './analytics';
 import { getTimestamp } from './localTime';
 import { updateProfile } from './profile';
 import { getTrialStart } from './quota';
@@ -8,4 +9,5 @@ export async function completeOnboarding(services: Services): Promise<void> {
   const trialStartedAt = (await getTrialStart(services)) ?? getTimestamp(services.clock);
   await updateProfile(services, { trialStartedAt });
   await services.settings.updateSettings({ trialStartedAt, isOnboarded: true });
+  trackEvent(services, 'onboarding_completed');
 }

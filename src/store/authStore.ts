@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '../hooks/useServices';
 import { isRegistered, type DataOwner, type SessionState } from '../services/account/session';
+import type { SyncEngineState } from '../services/sync/syncEngine';
 
 export interface Account {
   /** `refused`: the data is kept, but nothing syncs until a sign-in or a new guest account. */
@@ -25,4 +26,8 @@ function selectAccount({ owner, isRefused }: SessionState): Account {
 
 export function useAccount(): Account {
   return useStore(useServices().session, useShallow(selectAccount));
+}
+
+export function useSyncState(): SyncEngineState {
+  return useStore(useServices().sync);
 }

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ExamDatePicker } from '../../components/ExamDatePicker';
-import { OnboardingStep } from '../../components/Onboarding/OnboardingStep';
+import { StepAppBar } from '../../components/Onboarding/StepAppBar';
+import { StepLayout } from '../../components/Onboarding/StepLayout';
 import type { LocalDate } from '../../domain/calendar';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { updateProfile } from '../../services/profile';
@@ -18,14 +19,13 @@ export function ExamDateStepScreen(): ReactElement {
     profileUpdate.mutate({ examDate }, { onSuccess: () => navigation.navigate('SubjectsStep') });
 
   return (
-    <OnboardingStep
-      stepNumber={1}
+    <StepLayout
+      header={<StepAppBar stepNumber={1} onSkip={() => submitExamDate(null)} />}
       title={t('onboarding.examDate.title')}
       description={t('onboarding.examDate.description')}
-      onSkip={() => submitExamDate(null)}
       footer={<Button label={t('common.continue')} onPress={() => submitExamDate(selectedDate)} />}
     >
       <ExamDatePicker examDate={selectedDate} onChange={setSelectedDate} />
-    </OnboardingStep>
+    </StepLayout>
   );
 }

@@ -1,28 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { OnboardingStep } from '../../components/Onboarding/OnboardingStep';
+import { StepAppBar } from '../../components/Onboarding/StepAppBar';
+import { StepLayout } from '../../components/Onboarding/StepLayout';
 import { SubjectPicker } from '../../components/SubjectPicker';
 import type { SubjectId } from '../../domain/catalog';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { completeOnboarding } from '../../services/onboarding';
 import { updateProfile } from '../../services/profile';
+import { useAccount } from '../../store/authStore';
 import { useProfile } from '../../store/learnerStore';
 
 export function SubjectsStepScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount();
   const [selectedIds, setSelectedIds] = useState(useProfile().preferredSubjectIds);
   const submission = useLocalMutation(async (services, preferredSubjectIds: SubjectId[]) => {
     await updateProfile(services, { preferredSubjectIds });
-    await completeOnboarding(services);
+    if (account.status === 'signedIn') {
+      await completeOnboarding(services);
+    } else {
+      navigation.navigate('SignInStep', { origin: 'onboarding' });
+    }
   });
 
   return (
-    <OnboardingStep
-      stepNumber={2}
+    <StepLayout
+      header={<StepAppBar stepNumber={2} onSkip={() => submission.mutate([])} />}
       title={t('onboarding.subjects.title')}
       description={t('onboarding.subjects.description')}
-      onSkip={() => submission.mutate([])}
       footer={
         <Button
           label={t('onboarding.subjects.continue', { count: selectedIds.length })}
@@ -31,6 +39,6 @@ export function SubjectsStepScreen(): ReactElement {
       }
     >
       <SubjectPicker selectedIds={selectedIds} onChange={setSelectedIds} />
-    </OnboardingStep>
+    </StepLayout>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +8,10 @@ import { AppText } from '../../components/AppText';
 import { Artwork } from '../../components/Artwork';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
+import { InlineBanner } from '../../components/InlineBanner';
 import { ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { Wordmark } from '../../components/Wordmark';
+import { useLastResetReason } from '../../hooks/queries/useLastResetReason';
 import { useSetting } from '../../hooks/useSetting';
 import { layout } from '../../theme/layout';
 import { SIZES } from '../../theme/tokens';
@@ -17,6 +20,7 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTrialAvailable = useSetting('trialStartedAt') === null;
+  const resetReason = useLastResetReason().data;
   return (
     <ScreenContainer
       header={
@@ -25,13 +29,23 @@ export function WelcomeScreen(): ReactElement {
         </View>
       }
       footer={
-        <Button
-          label={t('onboarding.welcome.start')}
-          onPress={() => navigation.navigate('ExamDateStep')}
-        />
+        <>
+          <Button
+            label={t('onboarding.welcome.start')}
+            onPress={() => navigation.navigate('ExamDateStep')}
+          />
+          <Button
+            variant="text"
+            label={t('onboarding.welcome.signIn')}
+            onPress={() => navigation.navigate('SignInStep', { origin: 'welcome' })}
+          />
+        </>
       }
     >
       <ScreenScroll>
+        {resetReason && (
+          <InlineBanner icon={Info} message={t(`account.resetNotices.${resetReason}`)} />
+        )}
         <View style={styles.artwork}>
           <View style={StyleSheet.absoluteFill}>
             <Artwork name="welcome" width="100%" height="100%" />

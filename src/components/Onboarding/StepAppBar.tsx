@@ -1,32 +1,21 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/theme';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { AppBar, ScreenContainer, ScreenScroll } from '../Screen';
+import { AppBar } from '../Screen';
 
-const STEP_NUMBERS = [1, 2];
+const STEP_NUMBERS = [1, 2, 3];
 
-interface OnboardingStepProps {
+interface StepAppBarProps {
   stepNumber: number;
-  title: string;
-  description: string;
-  footer: ReactNode;
   onSkip: () => void;
 }
 
-export function OnboardingStep({
-  stepNumber,
-  title,
-  description,
-  footer,
-  onSkip,
-  children,
-}: PropsWithChildren<OnboardingStepProps>): ReactElement {
+export function StepAppBar({ stepNumber, onSkip }: StepAppBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const header = (
+  return (
     <AppBar
       trailing={
         <Button variant="text" label={t('common.skip')} onPress={onSkip} style={styles.skip} />
@@ -51,19 +40,6 @@ export function OnboardingStep({
       </View>
     </AppBar>
   );
-  return (
-    <ScreenContainer header={header} footer={footer}>
-      <ScreenScroll>
-        <View style={styles.introduction}>
-          <AppText role="heading" variant="titleLarge">
-            {title}
-          </AppText>
-          <AppText color="textMuted">{description}</AppText>
-        </View>
-        {children}
-      </ScreenScroll>
-    </ScreenContainer>
-  );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
@@ -72,5 +48,4 @@ const useStyles = createStyleHook(({ colors }) => ({
   dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.track },
   reachedDot: { backgroundColor: colors.textPrimary },
   currentDot: { width: 28 },
-  introduction: { gap: 8, marginTop: 10, marginBottom: 8 },
 }));

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Text } from 'react-native';
+import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
+import { describeError } from '../../i18n/errorDescriptions';
+import { signInWithApple, type VerifiedSignIn } from '../../services/account/signIn';
+import { layout } from '../../theme/layout';
+import { createStyleHook } from '../../theme/theme';
+import { RADII, SIZES } from '../../theme/tokens';
+import { ErrorMessage } from '../ErrorMessage';
+import { Touchable } from '../Touchable';
+import { AccountSwitchDialog } from './AccountSwitchDialog';
+
+// The iOS system font draws the Apple logo at this code point.
+const APPLE_LOGO = '\uF8FF';
+
+interface AppleSignInButtonProps {
+  onSignedIn: (signIn: VerifiedSignIn) => void;
+}
+
+export function AppleSignInButton({ onSignedIn }: AppleSignInButtonProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { mutate, reset, data, error, isPending } = useAccountMutation(signInWithApple);
+  const label = t('account.signIn.apple');
+  const handleVerification = (signIn: VerifiedSignIn | null): void => {
+    if (signIn && !signIn.needsConfirmation) {
+      onSignedIn(signIn);
+    }
+  };
+  return (
+    <>
+      <Touchable
+        aria-label={label}
+        aria-busy={isPending}
+        disabled={isPending}
+        onPress={() => mutate(undefined, { onSuccess: handleVerification })}
+        style={[layout.center, styles.button]}
+      >
+        {isPending ? (
+          <ActivityIndicator color={styles.label.color} />
+        ) : (
+          <Text style={styles.label}>{`${APPLE_LOGO} ${label}`}</Text>
+        )}
+      </Touchable>
+      {error && <ErrorMessage message={describeError(t, error)} />}
+      {data?.needsConfirmation && (
+        <AccountSwitchDialog signIn={data} onSignedIn={onSignedIn} onClose={reset} />
+      )}
+    </>
+  );
+}
+
+// Apple's guidelines allow only black and white for this button.
+const useStyles = createStyleHook(({ isDark }) => ({
+  button: {
+    minHeight: SIZES.control,
+    borderRadius: RADII.button,
+    backgroundColor: isDark ? 'white' : 'black',
+  },
+  label: { fontSize: 20, fontWeight: '500', color: isDark ? 'black' : 'white' },
+}));
