@@ -27,8 +27,8 @@ function callDriver<Result>(
  */
 export async function openSqlConnection(): Promise<SqlConnection> {
   const database = await callDriver<SQLiteDatabase>((onSuccess, onError) =>
-    // On iOS, the default location is excluded from backups.
-    SQLite.openDatabase({ name: 'chalkdeck.db', location: 'default' }, onSuccess, onError),
+    // iOS backs up this location, unlike the default one. Android's backup rules repeat the name.
+    SQLite.openDatabase({ name: 'chalkdeck.db', location: 'Library' }, onSuccess, onError),
   );
   return {
     selectRows: (sql, parameters = []) =>

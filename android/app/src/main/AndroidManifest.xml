@@ -31,13 +31,13 @@
       android:name=".MainApplication"
       android:label="@string/app_name"
       android:icon="@mipmap/ic_launcher"
-      android:allowBackup="false"
-      android:fullBackupContent="false"
+      android:allowBackup="true"
+      android:fullBackupContent="@xml/backup_rules"
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="false"
-      tools:replace="android:supportsRtl">
+      tools:replace="android:allowBackup,android:supportsRtl">
       <!-- React Native derives keyboard events from the layout pass that adjustResize causes. -->
       <activity
         android:name=".MainActivity"

@@ -1,13 +1,10 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!--
-  Since Android 12, allowBackup="false" does not stop a device-to-device transfer. The Keystore key
-  is never transferred, so a copy would hold a token that cannot be decrypted.
--->
+<!-- Only the database: the token is encrypted with a Keystore key that never leaves the phone. -->
 <data-extraction-rules>
+    <cloud-backup>
+        <include domain="database" path="chalkdeck.db" />
+    </cloud-backup>
     <device-transfer>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
+        <include domain="database" path="chalkdeck.db" />
     </device-transfer>
 </data-extraction-rules>
