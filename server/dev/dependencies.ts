@@ -30,7 +30,7 @@ export function createDevDependencies(
     config: {
       hashSecret: 'development-hash-secret-0123456789',
       adminSessionSecret: 'development-session-secret-0123456789',
-      appleClientId: 'com.chalkdeck.app',
+      appleClientId: 'app.chalkdeck',
       trustedProxyCount: 0,
     },
     database: connectDatabase(databaseUrl, logger),

@@ -6,7 +6,7 @@ export const SAMPLE_ENVIRONMENT = {
   HASH_SECRET: 'sample-hash-secret-0123456789abcdef',
   ADMIN_SESSION_SECRET: 'sample-session-secret-0123456789abcdef',
   MAIL_FROM: 'no-reply@chalkdeck.test',
-  APPLE_CLIENT_ID: 'com.chalkdeck.app',
+  APPLE_CLIENT_ID: 'app.chalkdeck',
   TRUSTED_PROXY_COUNT: '0',
 };
 

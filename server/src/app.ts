@@ -31,7 +31,9 @@ export function createApp(dependencies: Dependencies, routes = apiRoutes): Expre
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
   app.use('/admin', createAdminRouter(dependencies));
-  app.use(compression(), createRouter(routes, dependencies));
+  // Only downloads are large enough for compression to be worth its CPU time.
+  app.use(compression({ filter: request => request.method === 'GET' }));
+  app.use(createRouter(routes, dependencies));
   app.use(() => {
     throw new ApiError('not_found', 'No route matches the method and path');
   });

@@ -17,6 +17,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // An `error` event without a listener ends the process. The pool emits it for idle clients, and
   // a checked-out client emits it itself, in addition to rejecting its query.

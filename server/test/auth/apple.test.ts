@@ -7,7 +7,7 @@ import { createGuest } from '../helpers/users.js';
 const NONCE = 'abc';
 const VALID_CLAIMS = {
   iss: 'https://appleid.apple.com',
-  aud: 'com.chalkdeck.app',
+  aud: 'app.chalkdeck',
   sub: 'apple-subject',
   nonce: 'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
   exp: Date.parse('2027-03-01T00:10:00Z') / 1000,
