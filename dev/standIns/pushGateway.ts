@@ -9,11 +9,13 @@ export interface FakePushGateway extends PushGateway {
   promptResponse: 'granted' | 'denied';
   calls: ('requestPermission' | 'schedule' | 'cancel')[];
   pendingNotifications: (LocalNotification & { epochMs: number })[];
+  /** A press before the app subscribes counts as the one that launched it. */
   pressNotification(notificationId: string): void;
 }
 
 export function createFakePushGateway(clock: Clock): FakePushGateway {
   const pressListeners = new Set<(notificationId: string) => void>();
+  const launchNotificationIds: string[] = [];
   const gateway: FakePushGateway = {
     permission: 'undetermined',
     promptResponse: 'granted',
@@ -46,10 +48,15 @@ export function createFakePushGateway(clock: Clock): FakePushGateway {
     },
     subscribeToPresses(listener) {
       pressListeners.add(listener);
+      launchNotificationIds.splice(0).forEach(notificationId => listener(notificationId));
       return () => pressListeners.delete(listener);
     },
-    pressNotification: notificationId =>
-      pressListeners.forEach(listener => listener(notificationId)),
+    pressNotification(notificationId) {
+      if (pressListeners.size === 0) {
+        launchNotificationIds.push(notificationId);
+      }
+      pressListeners.forEach(listener => listener(notificationId));
+    },
   };
   return gateway;
 }

@@ -1,10 +1,18 @@
-import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { useAppTheme } from '../theme/theme';
+import { ReminderController } from './ReminderController';
 import { RootStack } from './RootStack';
 
-const StaticNavigation = createStaticNavigation(RootStack);
+const RootNavigator = RootStack.getComponent();
 
 export function AppNavigation(): ReactElement {
-  return <StaticNavigation theme={useAppTheme().isDark ? DarkTheme : DefaultTheme} />;
+  const { isDark } = useAppTheme();
+  const [isReady, setIsReady] = useState(false);
+  return (
+    <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme} onReady={() => setIsReady(true)}>
+      <RootNavigator />
+      {isReady && <ReminderController />}
+    </NavigationContainer>
+  );
 }

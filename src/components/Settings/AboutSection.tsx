@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
+import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ const DOCUMENT_LINKS = [
   { routeName: 'Privacy', icon: ShieldCheck, titleKey: 'about.privacy.title' },
   { routeName: 'Terms', icon: FileText, titleKey: 'about.terms.title' },
   { routeName: 'ContentProvenance', icon: BookOpenText, titleKey: 'about.content.title' },
+  { routeName: 'Licenses', icon: Scale, titleKey: 'about.licenses.title' },
 ] as const;
 
 export function AboutSection(): ReactElement {

@@ -1,0 +1,36 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../BottomSheet';
+import { InlineBanner } from '../InlineBanner';
+
+interface FormSheetProps {
+  title: string;
+  isDirty: boolean;
+  onClose: () => void;
+}
+
+/** A BottomSheet that asks before it discards typed text. */
+export function FormSheet({
+  title,
+  isDirty,
+  onClose,
+  children,
+}: PropsWithChildren<FormSheetProps>): ReactElement {
+  const { t } = useTranslation();
+  const [isCloseRequested, setIsCloseRequested] = useState(false);
+  if (isCloseRequested && !isDirty) {
+    setIsCloseRequested(false);
+  }
+  return (
+    <BottomSheet title={title} onClose={isDirty ? () => setIsCloseRequested(true) : onClose}>
+      {isCloseRequested && (
+        <InlineBanner
+          tone="warning"
+          message={t('settings.form.discardQuestion')}
+          action={{ label: t('settings.form.discard'), onPress: onClose }}
+        />
+      )}
+      {children}
+    </BottomSheet>
+  );
+}
