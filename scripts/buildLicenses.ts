@@ -13,8 +13,10 @@ interface LockedPackage {
   optional?: boolean;
 }
 
+/** Removes the hard line breaks and horizontal rules, which do not fit a phone's width. */
 function readLicenseText(filePath: string): string {
   return readFileSync(filePath, 'utf8')
+    .replace(/^[-=]{4,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())

@@ -24,4 +24,4 @@ export const DEFAULT_PROFILE: Profile = {
   reminderTimes: ['07:30', '12:30', '20:00'],
 };
 
-export const NEW_CARDS_PER_DAY_OPTIONS = [0, 5, 10, 20, 30, 50, 100];
+export const NEW_CARDS_PER_DAY_OPTIONS = [0, 5, 10, 15, 20, 30, 50, 100];

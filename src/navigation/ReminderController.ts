@@ -7,7 +7,7 @@ import type { RootStackParamList } from './RootStack';
 
 type RouteName = keyof RootStackParamList;
 
-const SESSION_ROUTE_NAMES: RouteName[] = ['Review', 'Challenge'];
+const SESSION_ROUTE_NAMES: RouteName[] = ['Review', 'Challenge', 'Recall'];
 
 function useIsAnyRouteOpen(routeNames: RouteName[]): boolean {
   const navigation = useNavigation();

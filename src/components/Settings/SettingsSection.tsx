@@ -1,8 +1,16 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { ListCard } from '../ListCard';
+
+export function SettingsHeading({ title }: { title: string }): ReactElement {
+  return (
+    <AppText role="heading" variant="footnote" color="textMuted" style={styles.heading}>
+      {title}
+    </AppText>
+  );
+}
 
 /** A titled card of rows. */
 export function SettingsSection({
@@ -10,15 +18,13 @@ export function SettingsSection({
   children,
 }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
-    <View>
-      <AppText role="heading" variant="footnote" color="textMuted" style={styles.title}>
-        {title}
-      </AppText>
+    <>
+      <SettingsHeading title={title} />
       <ListCard>{children}</ListCard>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: 4, marginBottom: 8, paddingHorizontal: SPACING.cardPadding },
+  heading: { marginTop: 4, marginBottom: -4, paddingHorizontal: SPACING.cardPadding },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Download from 'lucide-react-native/icons/download';
 import Layers from 'lucide-react-native/icons/layers';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import type { ReactElement } from 'react';
@@ -41,6 +42,11 @@ export function StudySection(): ReactElement {
         selectedValue={newCardsPerDay}
         formatValue={count => t('settings.study.newCardCount', { count })}
         onChange={count => profileUpdate.mutate({ newCardsPerDay: count })}
+      />
+      <ListRow
+        icon={Download}
+        title={t('ownCards.export.title')}
+        onPress={() => navigation.navigate('DataExport')}
       />
     </SettingsSection>
   );

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountSection } from '../../components/Account/AccountSection';
 import { LargeAppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { AboutSection } from '../../components/Settings/AboutSection';
 import { DisplaySection } from '../../components/Settings/DisplaySection';
 import { NotificationSection } from '../../components/Settings/NotificationSection';
 import { ProfileCard } from '../../components/Settings/ProfileCard';
+import { SettingsHeading } from '../../components/Settings/SettingsSection';
 import { StudySection } from '../../components/Settings/StudySection';
 
 export function SettingsScreen(): ReactElement {
@@ -16,6 +18,8 @@ export function SettingsScreen(): ReactElement {
         <NotificationSection />
         <StudySection />
         <DisplaySection />
+        <SettingsHeading title={t('settings.account')} />
+        <AccountSection />
         <AboutSection />
       </ScreenScroll>
     </ScreenContainer>
