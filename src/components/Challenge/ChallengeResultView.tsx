@@ -72,19 +72,19 @@ export function ChallengeResultView({
           onPress={addMutation.mutate}
         />
       )}
-      <View style={[layout.grid, styles.actions]}>
+      <View style={[layout.spreadRow, styles.buttonRow]}>
         <Button
           variant="outline"
           icon={RotateCcw}
           label={t('challenge.result.playAgain')}
           onPress={onPlayAgain}
-          style={layout.grow}
+          style={styles.halfWidth}
         />
         <Button
           variant={canAddMistakes ? 'outline' : 'primary'}
           label={t('common.done')}
           onPress={onDone}
-          style={styles.doneButton}
+          style={styles.halfWidth}
         />
       </View>
     </View>
@@ -131,5 +131,6 @@ export function ChallengeResultView({
 
 const styles = StyleSheet.create({
   actions: { gap: 8 },
-  doneButton: { flexGrow: 1, minWidth: '40%' },
+  buttonRow: { columnGap: 0, rowGap: 8 },
+  halfWidth: { minWidth: '48.5%' },
 });

@@ -84,7 +84,7 @@ export function ChallengeRunView({
       >
         <QuestionView key={question.id} challenge={challenge} question={question} />
       </View>
-      {isPaused && (
+      {isPaused && !isQuitDialogOpen && (
         <ScreenScroll>
           <StateView
             artwork="deck"

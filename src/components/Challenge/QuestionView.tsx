@@ -20,6 +20,9 @@ import { SurfaceCard } from '../SurfaceCard';
 import { TapGuard } from '../TapGuard';
 import { AnswerBadges } from './AnswerBadges';
 
+// A longer prompt does not fit above the keyboard or four options at the regular size.
+const MAX_REGULAR_PROMPT_LENGTH = 110;
+
 export interface QuestionProps {
   challenge: ChallengeState;
   question: ChallengeQuestion;
@@ -46,7 +49,10 @@ export function QuestionView({ challenge, question }: QuestionProps): ReactEleme
               {t('challenge.run.questionNumber', { number: answers.length + (response ? 0 : 1) })}
             </AppText>
           </View>
-          <QuestionPrompt card={card} isDense={isDense} />
+          <QuestionPrompt
+            card={card}
+            isDense={isDense || card.prompt.length > MAX_REGULAR_PROMPT_LENGTH}
+          />
           <HintPanel hints={card.hints} hintsUsed={response ? 0 : hintsUsed} />
           {card.type === 'blank' &&
             (response ? (

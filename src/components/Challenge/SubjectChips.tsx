@@ -51,12 +51,13 @@ export function SubjectChips({ selectedIds, onChange }: SubjectChipsProps): Reac
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5, rowGap: 8 },
+  // The negative margin fits three English chips in a row at a width of 390.
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, rowGap: 8, marginHorizontal: -6 },
   toggleAll: {
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
     marginLeft: 'auto',
-    paddingLeft: 8,
+    paddingHorizontal: 6,
   },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -34,10 +34,7 @@ export function ComparisonOptions({
         <OptionButton
           key={option.optionIndex}
           option={option}
-          style={[
-            styles.option,
-            isSideBySide ? [layout.gridCell, styles.column] : styles.fullWidth,
-          ]}
+          style={[styles.option, isSideBySide ? layout.gridCell : styles.fullWidth]}
         >
           <View style={isSideBySide ? styles.columnHeader : layout.row}>
             {option.result ? (
@@ -69,7 +66,6 @@ export function ComparisonOptions({
 
 const styles = StyleSheet.create({
   option: { gap: 8, paddingHorizontal: 12, paddingVertical: 14 },
-  column: { minHeight: 132 },
   columnHeader: { gap: 8, minHeight: 70 },
   fullWidth: { width: '100%' },
 });
