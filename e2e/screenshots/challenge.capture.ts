@@ -1,0 +1,133 @@
+import {
+  advanceTime,
+  answerQuestion,
+  answerQuestions,
+  ENDED_TRIAL,
+  quitChallenge,
+  showNextQuestion,
+  startChallenge,
+} from '../support/challenge';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from './captureScreen';
+
+function failStatements(page, sqlFragment) {
+  return page.evaluate(value => window.preview.sqlConnection.failStatements(value), sqlFragment);
+}
+
+/** A language change re-enters the foreground, which pauses the run, so each pause is resumed. */
+async function captureRunningScreen(page, name) {
+  const observer = await page.evaluateHandle(() => {
+    const resumeObserver = new MutationObserver(() =>
+      document
+        .querySelector<HTMLElement>('[aria-label="Resume"], [aria-label="이어서 풀기"]')
+        ?.click(),
+    );
+    resumeObserver.observe(document.body, { childList: true, subtree: true });
+    return resumeObserver;
+  });
+  await captureScreen(page, name);
+  await observer.evaluate(resumeObserver => resumeObserver.disconnect());
+}
+
+/** Captures the screen that `openScreen` opens while its query is delayed, and after it fails. */
+async function captureLoadingAndError(page, name, sqlFragment, openScreen) {
+  await page.evaluate(value => window.preview.sqlConnection.pauseStatements(value), sqlFragment);
+  await openScreen();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, `${name}-loading`);
+  await failStatements(page, sqlFragment);
+  await page.evaluate(() => window.preview.sqlConnection.resumeStatements());
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, `${name}-error`);
+  await failStatements(page, null);
+}
+
+test('multiple-choice challenge', async ({ app, page }) => {
+  const challengeSetup = {
+    subjectIds: ['psychology', 'curriculum', 'evaluation'],
+    difficulty: 2,
+    mode: 'mixed',
+  };
+  await app.launchOnboarded({ settings: { ...ENDED_TRIAL, challengeSetup } });
+  await app.press('Lunch challenge');
+  await expect(app.getButton('Start 60 seconds')).toBeVisible();
+  await captureScreen(page, 'challenge-setup');
+  await app.press('Back');
+  await startChallenge(app);
+  await answerQuestions(app, ['correct', 'wrong', 'correct', 'correct']);
+  await advanceTime(app, 22_000);
+  await expect(page.getByRole('timer')).toHaveAccessibleName('38 seconds left');
+  await captureRunningScreen(page, 'challenge-choice');
+  await answerQuestion(app, 'wrong');
+  await captureRunningScreen(page, 'challenge-wrong');
+  await showNextQuestion(app);
+  await advanceTime(app, 31_000);
+  await app.press('Show a hint');
+  await captureRunningScreen(page, 'challenge-hint');
+  await app.press(/^Close$/);
+  await captureScreen(page, 'challenge-quit');
+  await app.press('Keep going');
+  await answerQuestions(app, ['correct']);
+  await page.evaluate(() => window.preview.lifecycle.reenterForeground());
+  await captureScreen(page, 'challenge-paused');
+  await app.press('Resume');
+  await advanceTime(app, 7000);
+  await expect(app.getText('Time’s up')).toBeVisible();
+  await captureScreen(page, 'challenge-result');
+  await app.press('Add to weak');
+  await captureScreen(page, 'challenge-result-added');
+});
+
+test('comparison and blank challenges', async ({ app, page }) => {
+  await app.launchOnboarded();
+  await startChallenge(app, 'Comparison');
+  await captureRunningScreen(page, 'challenge-comparison');
+  await answerQuestion(app, 'correct');
+  await captureRunningScreen(page, 'challenge-correct');
+  await quitChallenge(app);
+  await captureScreen(page, 'challenge-result-no-mistakes');
+  await app.press(/^Done$/);
+  await startChallenge(app, 'Fill in the blank');
+  await captureRunningScreen(page, 'challenge-blank');
+  await advanceTime(app, 60_000);
+  await expect(app.getText('Time’s up')).toBeVisible();
+  await captureScreen(page, 'challenge-result-no-answers');
+  await app.press('Play again');
+  await expect(app.getText('Question 1')).toBeVisible();
+  await failStatements(page, 'INTO card_states');
+  await answerQuestion(app, 'wrong');
+  await captureRunningScreen(page, 'challenge-save-failed');
+});
+
+test('challenge states', async ({ app, page }) => {
+  await app.launchOnboarded();
+  await app.press('Lunch challenge');
+  await captureLoadingAndError(page, 'challenge', "type != 'flash'", () =>
+    app.press('Start 60 seconds'),
+  );
+  await page.evaluate(() =>
+    window.preview.sqlConnection.executeBatch([{ sql: 'UPDATE cards SET is_retired = 1' }]),
+  );
+  await app.press('Try again');
+  await expect(app.getText('No questions here')).toBeVisible();
+  await captureScreen(page, 'challenge-empty');
+});
+
+test('weak cards', async ({ app, page }) => {
+  await app.launchSampleLearner('sixMonths');
+  await app.press(/^Weak cards/);
+  await expect(app.getButton(/^Quiz \d+ weak/)).toBeVisible();
+  await captureScreen(page, 'weak-cards');
+  await app.setOnline(false);
+  await captureScreen(page, 'weak-cards-offline');
+});
+
+test('weak-card states', async ({ app, page }) => {
+  await app.launchOnboarded();
+  await captureLoadingAndError(page, 'weak-cards', 'ORDER BY miss_count', () =>
+    app.press(/^Weak cards/),
+  );
+  await app.press('Try again');
+  await expect(app.getText('No weak cards yet.')).toBeVisible();
+  await captureScreen(page, 'weak-cards-empty');
+});
