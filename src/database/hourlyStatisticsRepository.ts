@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit/array';
 import type { AnswerTotals } from '../domain/answerTotals';
 import type { LocalDate, LocalTime } from '../domain/calendar';
 import type { SubjectId } from '../domain/catalog';
+import type { BucketTotals } from '../domain/period';
 import type { WeekdayHourCounts } from '../domain/timeOfDay';
 import type { SqlStatement } from '../types/database';
 import type { Database } from './database';
@@ -62,6 +63,35 @@ export function listSubjectTotals(
   );
 }
 
+/** Both dates are inclusive. Dates without an answer are omitted. */
+export function listDateTotals(
+  database: Database,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<BucketTotals[]> {
+  return database.selectRows(
+    `SELECT local_date AS date, NULL AS hour, ${TOTALS_COLUMNS} FROM hourly_statistics
+    WHERE local_date BETWEEN ? AND ? GROUP BY local_date`,
+    [startDate, endDate],
+  );
+}
+
+/** Hours without an answer are omitted. */
+export function listHourTotals(database: Database, date: LocalDate): Promise<BucketTotals[]> {
+  return database.selectRows(
+    `SELECT local_date AS date, local_hour AS hour, ${TOTALS_COLUMNS} FROM hourly_statistics
+    WHERE local_date = ? GROUP BY local_hour`,
+    [date],
+  );
+}
+
+export async function findFirstAnswerDate(database: Database): Promise<LocalDate | null> {
+  const [{ date }] = await database.selectRows<{ date: LocalDate | null }>(
+    'SELECT min(local_date) AS date FROM hourly_statistics',
+  );
+  return date;
+}
+
 /** Covers all history in at most 168 rows. */
 export function listWeekdayHourCounts(database: Database): Promise<WeekdayHourCounts[]> {
   return database.selectRows(
@@ -76,13 +106,13 @@ export async function countStreakDays(database: Database, today: LocalDate): Pro
   // The recursion starts at today, which adds to the count only if it has an answer.
   const [{ dayCount }] = await database.selectRows<{ dayCount: number }>(
     `WITH RECURSIVE streak (day) AS (
-      SELECT ?
+      SELECT ?1
       UNION ALL
       SELECT date(day, '-1 day') FROM streak
       WHERE EXISTS (SELECT 1 FROM hourly_statistics WHERE local_date = date(day, '-1 day'))
     )
-    SELECT count(*) AS dayCount FROM streak
-    WHERE EXISTS (SELECT 1 FROM hourly_statistics WHERE local_date = day)`,
+    SELECT count(*) - 1 + EXISTS (SELECT 1 FROM hourly_statistics WHERE local_date = ?1) AS dayCount
+    FROM streak`,
     [today],
   );
   return dayCount;

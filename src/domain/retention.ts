@@ -1,5 +1,8 @@
 import { countDaysBetween, type LocalDate } from './calendar';
 
+/** R(S), the strength of a card on the day its interval ends. */
+export const DUE_RETENTION = Math.exp(-1);
+
 export interface RetentionInput {
   lastReviewedOn: LocalDate;
   intervalDays: number;

@@ -13,6 +13,7 @@ const DATE_PATTERNS = {
   monthDay: { en: 'MMM d', ko: 'M월 d일' },
   shortWeekdayMonthDay: { en: 'EEE, MMM d', ko: 'M월 d일 (EEE)' },
   weekdayMonthDay: { en: 'EEEE, MMM d', ko: 'M월 d일 EEEE' },
+  shortYearMonth: { en: 'MMM yyyy', ko: 'yyyy. M.' },
   yearMonth: { en: 'MMMM yyyy', ko: 'yyyy년 M월' },
   yearMonthDay: { en: 'MMM d, yyyy', ko: 'yyyy년 M월 d일' },
 };
@@ -28,6 +29,9 @@ const TIME_PATTERNS = {
 export interface Formatters {
   formatDate(date: LocalDate, pattern: keyof typeof DATE_PATTERNS): string;
   formatDateRange(startDate: LocalDate, endDate: LocalDate): string;
+  formatDateRangeWithYear(startDate: LocalDate, endDate: LocalDate): string;
+  /** The month and day, with the year when it differs from that of `today`. */
+  formatShortDate(date: LocalDate, today: LocalDate): string;
   /** `hour` is from 0 to 23. For example, "7 AM". */
   formatHour(hour: number): string;
   /** The 60 minutes that start at `hour`. For example, "7–8 AM". */
@@ -39,20 +43,35 @@ export interface Formatters {
   formatPercent(ratio: number): string;
 }
 
+export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
 function createFormatters(language: Language): Formatters {
   const numberFormat = new Intl.NumberFormat(language);
   const formatDate: Formatters['formatDate'] = (date, pattern) =>
     format(parseISO(date), DATE_PATTERNS[pattern][language], { locale: DATE_LOCALES[language] });
+  const formatDateRange: Formatters['formatDateRange'] = (startDate, endDate) => {
+    const endPattern = startDate.slice(0, 7) === endDate.slice(0, 7) ? 'day' : 'monthDay';
+    return `${formatDate(startDate, 'monthDay')} – ${formatDate(endDate, endPattern)}`;
+  };
   const formatClockTime = (pattern: keyof typeof TIME_PATTERNS, hour: number, minute = 0): string =>
     format(new Date(2001, 0, 1, hour, minute), TIME_PATTERNS[pattern][language], {
       locale: DATE_LOCALES[language],
     });
   return {
     formatDate,
-    formatDateRange(startDate, endDate) {
-      const endPattern = startDate.slice(0, 7) === endDate.slice(0, 7) ? 'day' : 'monthDay';
-      return `${formatDate(startDate, 'monthDay')} – ${formatDate(endDate, endPattern)}`;
+    formatDateRange,
+    formatDateRangeWithYear(startDate, endDate) {
+      if (!isSameYear(startDate, endDate)) {
+        return `${formatDate(startDate, 'yearMonthDay')} – ${formatDate(endDate, 'yearMonthDay')}`;
+      }
+      const dateRange = formatDateRange(startDate, endDate);
+      const year = startDate.slice(0, 4);
+      return language === 'ko' ? `${year}년 ${dateRange}` : `${dateRange}, ${year}`;
     },
+    formatShortDate: (date, today) =>
+      formatDate(date, isSameYear(date, today) ? 'monthDay' : 'yearMonthDay'),
     formatHour: hour => formatClockTime('hour', hour),
     formatHourRange: hour =>
       hour % 12 === 11

@@ -1,0 +1,28 @@
+import { sumBy } from 'es-toolkit/math';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Statistics } from '../../services/statistics';
+import { LabeledBarChart } from '../Charts/LabeledBarChart';
+import { StatsCard } from './StatsCard';
+
+export function DueForecastCard({ dueForecast }: Pick<Statistics, 'dueForecast'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const totalCount = sumBy(dueForecast, day => day.cardCount);
+  return (
+    <StatsCard
+      title={t('stats.forecast.title', { dayCount: dueForecast.length })}
+      detail={t('common.cardCount', { count: totalCount })}
+      isEmpty={totalCount === 0}
+      emptyMessage={t('stats.forecast.empty')}
+    >
+      <LabeledBarChart
+        values={dueForecast.map(({ date, cardCount }, index) => ({
+          label: index === 0 ? t('common.today') : formatDate(date, 'weekday'),
+          value: cardCount,
+        }))}
+      />
+    </StatsCard>
+  );
+}
