@@ -34,6 +34,7 @@ export function QuestionView({ challenge, question }: QuestionProps): ReactEleme
   const { card, hintsUsed, response } = question;
   const { answers, submitResponse } = challenge;
   const isDense = useIsShortWindow();
+  const isPromptTooLong = card.type !== 'compare' && card.prompt.length > MAX_REGULAR_PROMPT_LENGTH;
   // A hint appears above the options, so only a typed answer needs the end kept in view.
   const scrollRef = useScrollToEnd(card.type === 'blank' ? hintsUsed : 0);
   const optionProps = { card, response, onRespond: submitResponse };
@@ -49,10 +50,7 @@ export function QuestionView({ challenge, question }: QuestionProps): ReactEleme
               {t('challenge.run.questionNumber', { number: answers.length + (response ? 0 : 1) })}
             </AppText>
           </View>
-          <QuestionPrompt
-            card={card}
-            isDense={isDense || card.prompt.length > MAX_REGULAR_PROMPT_LENGTH}
-          />
+          <QuestionPrompt card={card} isDense={isDense || isPromptTooLong} />
           <HintPanel hints={card.hints} hintsUsed={response ? 0 : hintsUsed} />
           {card.type === 'blank' &&
             (response ? (
