@@ -11,7 +11,7 @@ import { deleteEditor, saveEditor } from './editors/editors.js';
 
 export const CONTENT_DIRECTORY = fileURLToPath(new URL('../../../content', import.meta.url));
 
-type CommandDependencies = Pick<Dependencies, 'database' | 'clock'>;
+export type CommandDependencies = Pick<Dependencies, 'database' | 'clock'>;
 /** Returns the text to print. */
 type Command = (dependencies: CommandDependencies, argument?: string) => Promise<string>;
 

@@ -9,11 +9,9 @@ import type { CatalogEntry } from './workingCatalog.js';
 /** A draft that equals the published item has nothing to publish. */
 export async function deleteRedundantDrafts(transaction: Queryable): Promise<void> {
   await transaction.execute(sql`
-    DELETE FROM catalog_drafts AS draft
-    WHERE content = CASE kind
-      WHEN 'theory' THEN (SELECT content FROM theories WHERE id = draft.id)
-      ELSE (SELECT content FROM cards WHERE id = draft.id)
-    END`);
+    DELETE FROM catalog_drafts WHERE (kind, id, content) IN (
+      SELECT 'theory', id, content FROM theories UNION ALL SELECT 'card', id, content FROM cards
+    )`);
 }
 
 export async function saveDrafts(transaction: Queryable, items: CatalogItem[]): Promise<void> {

@@ -54,6 +54,12 @@ function buildCondition({
   );
 }
 
+/** A jsonb lookup is a binary search, where array_position would scan the ids for every row. */
+function buildTheoryOrder(theoryIds: string[]): SQL {
+  const indexById = Object.fromEntries(theoryIds.map((theoryId, index) => [theoryId, index]));
+  return sql`(${JSON.stringify(indexById)}::jsonb ->> ${workingItems.theoryId})::integer`;
+}
+
 export async function countEntries(database: Queryable, filter: EntryFilter): Promise<number> {
   return database.$count(workingItems, buildCondition(filter));
 }
@@ -65,9 +71,7 @@ export async function listEntries(
   range?: RowRange,
 ): Promise<CatalogEntry[]> {
   const { kind, id, theoryId, content, publishedContent, sortIndex, draftSequence } = workingItems;
-  const theoryOrder = filter.theoryIds
-    ? sql`array_position(${sql.param(filter.theoryIds)}, ${theoryId})`
-    : theoryId;
+  const theoryOrder = filter.theoryIds ? buildTheoryOrder(filter.theoryIds) : theoryId;
   const statement = database
     .select({
       kind,

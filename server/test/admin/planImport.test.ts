@@ -13,7 +13,11 @@ const storedItems = [
 ];
 
 function planRows(...fieldsByRow) {
-  const rows = fieldsByRow.map((fields, index) => ({ location: String(index + 2), fields }));
+  const rows = fieldsByRow.map((fields, index) => ({
+    location: String(index + 2),
+    fields,
+    columnNames: Object.keys(fields),
+  }));
   return planImport({ rows, ignoredColumns: [], ignoredSheets: [] }, storedItems);
 }
 

@@ -9,9 +9,9 @@ import type { ItemFields, ItemType } from './fields.js';
 /** The default sort_index puts a theory after the bundled ones of its subject. */
 export const DEFAULT_FIELDS = { priority: '2', difficulty: '2', sort_index: '1000' };
 
-/** Accepts "2.0" and "2,00", which spreadsheets write, but not the ambiguous "1,000". */
+/** Accepts "2.0", "2,00" and "2e+00", which spreadsheets write, but not the ambiguous "1,000". */
 export function parseInteger(value = ''): number {
-  return /^\+?\d+([.,]00?)?$/.test(value) ? parseInt(value, 10) : NaN;
+  return /^\+?\d+([.,]00?)?(e\+00)?$/.test(value) ? parseInt(value, 10) : NaN;
 }
 
 function parseOptionalInteger(fields: ItemFields, name: keyof typeof DEFAULT_FIELDS): number {

@@ -103,7 +103,7 @@ export function flattenItem(item: CatalogItem): ItemFields {
 }
 
 export function normalizeFieldValue(value: string): string {
-  return value.replace(/\r\n?/g, '\n').normalize('NFC').trim();
+  return value.replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ').normalize('NFC').trim();
 }
 
 export interface FieldDifference {

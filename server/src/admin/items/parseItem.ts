@@ -10,7 +10,7 @@ import {
 } from './candidates.js';
 import { convertIssue } from './fieldErrors.js';
 import type { FieldError } from './fieldErrors.js';
-import { FIELD_NAMES, FIELD_NAMES_BY_TYPE, ITEM_TYPES, OPTION_NUMBERS } from './fields.js';
+import { FIELD_NAMES_BY_TYPE, ITEM_TYPES, OPTION_NUMBERS } from './fields.js';
 import type { ItemFields, ItemType } from './fields.js';
 
 /** The theories that a card may refer to, by id. */
@@ -124,9 +124,9 @@ function parseTheory(fields: ItemFields): ParsedItem {
 }
 
 function findUnusableFields(fields: ItemFields, type: ItemType): FieldError[] {
-  const errors = FIELD_NAMES.filter(
-    name => fields[name] && !FIELD_NAMES_BY_TYPE[type].includes(name),
-  ).map((fieldName): FieldError => ({ fieldName, code: 'notApplicable' }));
+  const errors = Object.keys(fields)
+    .filter(name => fields[name] && !FIELD_NAMES_BY_TYPE[type].includes(name))
+    .map((fieldName): FieldError => ({ fieldName, code: 'notApplicable' }));
   if (![...TRUE_VALUES, ...FALSE_VALUES].includes(fields.retired ?? '')) {
     errors.push({ fieldName: 'retired', code: 'invalidBoolean' });
   }

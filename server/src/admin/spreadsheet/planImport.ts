@@ -46,11 +46,15 @@ export function planImport(
   }
 
   // A card may precede its theory in the file, so all theories are collected before validation.
-  const mergedRows = rows.map(({ location, fields: cells }) => {
+  const mergedRows = rows.map(({ location, fields: cells, columnNames }) => {
     const isIdGenerated = !cells.id && cells.type !== 'theory';
     const id = isIdGenerated ? resolveCardId(cells, cardIdByPrompt) : cells.id;
     const stored = storedByKey.get(getItemKey({ type: cells.type, id }));
-    const fields: ItemFields = { ...stored?.fields, ...cells, id };
+    // A column that the file lacks keeps its stored value, while an empty cell clears it.
+    const keptEntries = Object.entries(stored?.fields ?? {}).filter(
+      ([name]) => !columnNames.includes(name),
+    );
+    const fields: ItemFields = { ...cells, ...Object.fromEntries(keptEntries), id };
     if (fields.type === 'theory' && id) theories.set(id, fields);
     return { location, fields, stored, isIdGenerated };
   });

@@ -9,7 +9,7 @@ export type Encoding = (typeof ENCODINGS)[number];
 
 const DELIMITERS = [',', ';', '\t'];
 /** Bounds the work on a file of empty rows, which do not count toward MAX_ROW_COUNT. */
-const MAX_RECORD_COUNT = 5 * MAX_ROW_COUNT;
+const MAX_RECORD_COUNT = 2 * MAX_ROW_COUNT + MAX_HEADER_ROW_NUMBER;
 
 function decodeText(bytes: Buffer, encoding: Encoding): string {
   const text = iconv.decode(bytes, encoding);

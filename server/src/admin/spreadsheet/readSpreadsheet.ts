@@ -18,8 +18,10 @@ export interface SpreadsheetFile {
 export interface SpreadsheetRow {
   /** The row number that a spreadsheet program shows, and in a workbook the sheet's name. */
   location: string;
-  /** Has a key for each column of the file, and none for a column that the file lacks. */
+  /** Only the filled cells, because most cells of a row are empty. */
   fields: ItemFields;
+  /** The recognized columns of the row's sheet. */
+  columnNames: string[];
 }
 
 export interface Spreadsheet {
@@ -28,14 +30,7 @@ export interface Spreadsheet {
   ignoredSheets: string[];
 }
 
-const CASE_INSENSITIVE_FIELDS = new Set([
-  'type',
-  'id',
-  'theory_id',
-  'compare_theory_id',
-  'subject',
-  'retired',
-]);
+const TEXT_FIELD_PATTERN = /_(en|ko)$/;
 
 async function readSheets({ fileName, bytes, encoding }: SpreadsheetFile): Promise<Sheet[]> {
   const extension = path.extname(fileName).toLowerCase();
@@ -52,13 +47,17 @@ function hasText(cell: string | undefined): boolean {
   return cell !== undefined && cell.trim() !== '';
 }
 
+function normalizeCell(cell: string, fieldName: string): string {
+  const value = unescapeFormula(normalizeFieldValue(cell));
+  // Ids, keywords and numbers may be capitalized, or full-width from a Korean input method.
+  return TEXT_FIELD_PATTERN.test(fieldName) ? value : value.normalize('NFKC').toLowerCase();
+}
+
 function mapRecord(record: string[], fieldNames: (string | undefined)[]): ItemFields {
   const fields: ItemFields = {};
-  fieldNames.forEach((name, columnIndex) => {
-    if (name) {
-      const value = unescapeFormula(normalizeFieldValue(record[columnIndex] ?? ''));
-      fields[name] = CASE_INSENSITIVE_FIELDS.has(name) ? value.toLowerCase() : value;
-    }
+  record.forEach((cell, columnIndex) => {
+    const name = fieldNames[columnIndex];
+    if (name && cell) fields[name] = normalizeCell(cell, name);
   });
   return fields;
 }
@@ -78,6 +77,7 @@ function mapSheet({ name, records }: Sheet): Spreadsheet {
     throw new SpreadsheetError('duplicateColumn', duplicateName);
   }
 
+  const columnNames = fieldNames.filter(fieldName => fieldName !== undefined);
   const rows: SpreadsheetRow[] = [];
   records.forEach((record, index) => {
     if (index <= headerIndex || !record.some(hasText)) return;
@@ -86,7 +86,7 @@ function mapSheet({ name, records }: Sheet): Spreadsheet {
     if (record.slice(headers.length).some(hasText)) {
       throw new SpreadsheetError('cellWithoutHeader', location);
     }
-    rows.push({ location, fields: mapRecord(record, fieldNames) });
+    rows.push({ location, fields: mapRecord(record, fieldNames), columnNames });
   });
   const ignoredColumns = headers.flatMap((header, index) => {
     const isIgnored =

@@ -18,6 +18,12 @@
   font: inherit;
   font-size: 16px;
 }
+select.control {
+  padding-right: 36px;
+  appearance: none;
+  background: var(--surface) url('../icons/chevron-down.svg') no-repeat right 10px center / 18px;
+  text-overflow: ellipsis;
+}
 textarea.control {
   field-sizing: content;
   resize: vertical;
@@ -75,9 +81,13 @@ input.control[readonly] {
   min-width: 0;
 }
 
+.filters .button {
+  flex: 1 1 0;
+}
+
 .form-footer {
   position: sticky;
-  bottom: 12px;
+  bottom: 0;
   padding-block: 12px;
   box-shadow:
     var(--shadow-card),
