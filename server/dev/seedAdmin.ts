@@ -1,10 +1,13 @@
 import { findEditor, saveEditor } from '../src/admin/editors/editors.js';
-import { describeCommandError, runCommand } from '../src/admin/runCommand.js';
-import type { Dependencies } from '../src/dependencies.js';
+import {
+  describeCommandError,
+  runCommand,
+  type CommandDependencies,
+} from '../src/admin/runCommand.js';
 
 export const TEST_EDITOR = { email: 'editor@chalkdeck.test', password: 'chalkdeck-editor' };
 
-export async function seedAdmin(dependencies: Dependencies): Promise<void> {
+export async function seedAdmin(dependencies: CommandDependencies): Promise<void> {
   // Saving again would sign the editor out on every restart.
   if (!(await findEditor(dependencies.database, TEST_EDITOR.email))) {
     await saveEditor(dependencies.database, TEST_EDITOR);
