@@ -5,11 +5,12 @@ export function isStorableText(text: string): boolean {
   return !text.includes('\0') && text.isWellFormed();
 }
 
+/** A phone whose clock was reset reports 1969 or 1970. */
 function hasSupportedYear(isoText: string): boolean {
-  return isoText >= '1900' && isoText < '3000';
+  return isoText >= '1969' && isoText < '3000';
 }
 
-const YEAR_MESSAGE = 'Expected a year from 1900 to 2999';
+const YEAR_MESSAGE = 'Expected a year from 1969 to 2999';
 
 /** The base of every free-text input that reaches the database. */
 export const textSchema = z

@@ -21,19 +21,19 @@ export function resolveUploadConflict(stored: SyncRecord, incoming: SyncRecord):
   return Date.parse(incoming.updatedAt) > Date.parse(stored.updatedAt) ? incoming : stored;
 }
 
-/** A guest's profile is newer than the account's, because onboarding has just written it. */
 export function resolveGuestConflict(
   accountRecord: SyncRecord,
   guestRecord: SyncRecord,
 ): SyncRecord {
-  // A guest never saw the account's version, so its tombstone is not a decision to delete that.
-  if (isEmptyValue(guestRecord.value)) {
-    return accountRecord;
+  // A guest's profile is always the newer one, because onboarding has just written it.
+  if (accountRecord.kind === 'profile' && !isTrialStart(accountRecord)) {
+    const fillsEmptyField = isEmptyValue(accountRecord.value) && !isEmptyValue(guestRecord.value);
+    return fillsEmptyField ? supersedeRecord(accountRecord, guestRecord) : accountRecord;
   }
-  if (accountRecord.kind !== 'profile' || isTrialStart(accountRecord)) {
-    return resolveUploadConflict(accountRecord, guestRecord);
+  // The guest never saw the account's version, so its tombstone must not delete that, either now
+  // or when the device uploads it again.
+  if (guestRecord.value === null) {
+    return supersedeRecord(guestRecord, accountRecord);
   }
-  return isEmptyValue(accountRecord.value)
-    ? supersedeRecord(accountRecord, guestRecord)
-    : accountRecord;
+  return resolveUploadConflict(accountRecord, guestRecord);
 }

@@ -112,14 +112,16 @@ describe('edge case: guest merge', () => {
     });
   });
 
-  test("keeps the account's note on a card whose note the guest deleted", async () => {
+  test("keeps the account's note when the guest's tombstone is merged and uploaded again", async () => {
     const { account, guest, mergeGuest } = await createAccountAndGuest();
     await uploadRecords(account, [
       buildRecord({ value: 'Eisner', updatedAt: '2027-02-01T00:00:00.000Z' }),
     ]);
     await uploadRecords(guest, [buildRecord({ value: null })]);
 
-    expect(await downloadRecords(await mergeGuest())).toMatchObject([{ value: 'Eisner' }]);
+    await uploadRecords(await mergeGuest(), [buildRecord({ value: null })]);
+
+    expect(await downloadRecords(account)).toMatchObject([{ value: 'Eisner' }]);
   });
 
   test("adds the guest's remaining premium time", async () => {
