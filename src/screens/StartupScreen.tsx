@@ -2,22 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Artwork } from '../components/Artwork';
-import { ScreenContainer } from '../components/Screen';
+import { ScreenBackground } from '../components/Screen/ScreenBackground';
 import { layout } from '../theme/layout';
 
 /** Continues the native launch screen while local storage opens. */
 export function StartupScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScreenContainer>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('common.loading')}
-        style={[layout.fill, layout.center]}
-      >
-        <Artwork name="logo" width={96} height={96} />
-      </View>
-    </ScreenContainer>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[layout.fill, layout.center]}
+    >
+      <ScreenBackground />
+      <Artwork name="logo" width={96} height={96} />
+    </View>
   );
 }

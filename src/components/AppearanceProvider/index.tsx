@@ -6,9 +6,10 @@ import {
   type ReactElement,
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, useColorScheme, View } from 'react-native';
 import { createI18n } from '../../i18n';
 import type { DeviceSettings } from '../../services/deviceSettings';
+import { layout } from '../../theme/layout';
 import { AppThemeContext, DARK_THEME, LIGHT_THEME } from '../../theme/theme';
 import type { PlatformServices } from '../../types/platformServices';
 
@@ -30,6 +31,7 @@ export function AppearanceProvider({
     platform.operatingSystem.getPreferredLanguage,
   );
   const isDark = (theme === 'system' ? systemTheme : theme) === 'dark';
+  const activeTheme = isDark ? DARK_THEME : LIGHT_THEME;
   const activeLanguage = language === 'system' ? systemLanguage : language;
   const [i18n] = useState(() => createI18n(activeLanguage));
 
@@ -40,9 +42,11 @@ export function AppearanceProvider({
   }, [i18n, activeLanguage]);
 
   return (
-    <AppThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
+    <AppThemeContext value={activeTheme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+      <View style={[layout.fill, { backgroundColor: activeTheme.colors.backgroundBottom }]}>
+        <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+      </View>
     </AppThemeContext>
   );
 }

@@ -34,6 +34,7 @@ export function ConfirmDialog({
   return (
     <ModalOverlay justifyContent="center" onClose={onCancel}>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         style={[styles.dialog, { marginBottom }]}
         contentContainerStyle={styles.content}

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { hideSnackbar, useSnackbarStore } from '../../store/snackbarStore';
 import { layout } from '../../theme/layout';
@@ -21,6 +21,10 @@ export function Snackbar(): ReactElement | null {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(message.text);
+    if (message.kind === 'error') {
+      // An open keyboard would cover the message.
+      Keyboard.dismiss();
+    }
     const timeoutId = setTimeout(hideSnackbar, MOTION.snackbarTimeoutMs);
     return () => clearTimeout(timeoutId);
   }, [message]);
