@@ -1,0 +1,78 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GroupOverviewQuery } from '../../hooks/queries/useGroupOverview';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { describeError } from '../../i18n/errorDescriptions';
+import { hasErrorCode } from '../../services/api/apiError';
+import { InlineBanner } from '../InlineBanner';
+import { LoadingPlaceholder, PlaceholderList } from '../LoadingPlaceholder';
+import { OfflineBanner } from '../OfflineBanner';
+import { StateView } from '../StateView';
+
+interface RankingsQueryViewProps<Data> {
+  query: GroupOverviewQuery;
+  /** The part of `query.rankings` that the screen shows. */
+  data: Data | undefined;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders `data` under the reason why it may be outdated, or else the reason why it is missing. */
+export function RankingsQueryView<Data>({
+  query,
+  data,
+  children,
+}: RankingsQueryViewProps<Data>): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = !useIsOnline() || hasErrorCode(query.error, 'unreachable');
+  const errorMessage = query.error && describeError(t, query.error);
+  const retryAction = { label: t('common.tryAgain'), onPress: query.refetch };
+
+  if (data !== undefined) {
+    return (
+      <>
+        {isOffline && <OfflineBanner message={t('groups.offline.banner')} />}
+        {!isOffline && errorMessage !== null && (
+          <InlineBanner
+            icon={CircleAlert}
+            tone="warning"
+            message={errorMessage}
+            action={retryAction}
+          />
+        )}
+        {children(data)}
+      </>
+    );
+  }
+  if (query.isFetching) {
+    return (
+      <LoadingPlaceholder>
+        <PlaceholderList rowCount={3} />
+      </LoadingPlaceholder>
+    );
+  }
+  if (isOffline) {
+    return (
+      <StateView
+        artwork="offline"
+        title={t('groups.offline.title')}
+        message={t('groups.offline.message')}
+        action={retryAction}
+      />
+    );
+  }
+  return errorMessage === null ? (
+    <StateView
+      artwork="empty"
+      title={t('groups.removed.title')}
+      message={t('groups.removed.message')}
+    />
+  ) : (
+    <StateView
+      artwork="error"
+      title={t('groups.loadFailedTitle')}
+      message={errorMessage}
+      action={retryAction}
+    />
+  );
+}
