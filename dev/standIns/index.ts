@@ -1,6 +1,7 @@
 import type { Language } from '../../src/domain/catalog';
 import type { CatalogSeed, PlatformServices } from '../../src/types/platformServices';
 import { createFakeAppleSignIn } from './appleSignIn';
+import { createBillingScript, type BillingScript } from './billing';
 import type { AdjustableClock } from './clock';
 import {
   createFakeLifecycle,
@@ -20,6 +21,7 @@ import { createFakeShareGateway, type FakeShareGateway } from './shareGateway';
 import type { SqlJsConnection } from './sqlConnection';
 
 export interface StandIns extends PlatformServices {
+  billingScript: BillingScript;
   clock: AdjustableClock;
   lifecycle: FakeLifecycle;
   network: FakeNetwork;
@@ -48,11 +50,15 @@ export function createStandIns({
   sqlConnection,
 }: StandInOptions): StandIns {
   const network = createFakeNetwork();
+  const httpClient = createSwitchableHttpClient(apiBaseUrl, network);
+  const billingScript = createBillingScript(httpClient, clock);
   return {
     appleSignIn: createFakeAppleSignIn(),
+    billingScript,
     catalogSeed,
     clock,
-    httpClient: createSwitchableHttpClient(apiBaseUrl, network),
+    createBilling: billingScript.createBilling,
+    httpClient,
     lifecycle: createFakeLifecycle(),
     network,
     openSqlConnection: async () => sqlConnection,

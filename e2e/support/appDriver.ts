@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { SAMPLE_LEARNERS } from '../../dev/sampleLearners/learners';
+import { grantPremium } from './premium';
 
 /** A Wednesday. */
 export const DEFAULT_TIME = '2027-09-08T09:41:00+09:00';
@@ -56,9 +57,9 @@ export class AppDriver {
   ) {
     await this.pauseQueriesAtLaunch('PRAGMA user_version');
     await this.launch(time);
-    const entitlement = isPremium
-      ? { expiresAt: '2099-01-01T00:00:00.000Z', refreshedAt: time }
-      : null;
+    // Offline, premium is only a cached entitlement, which the first refresh removes.
+    const entitlement =
+      isPremium && !isOnline ? { expiresAt: '2099-01-01T00:00:00.000Z', refreshedAt: time } : null;
     await this.page.evaluate(
       async options => {
         await window.preview.loadSampleLearner(options.learner);
@@ -73,6 +74,9 @@ export class AppDriver {
     );
     await this.page.reload();
     await expect(this.page.getByRole('tablist')).toBeVisible();
+    if (isPremium && isOnline) {
+      await grantPremium(this);
+    }
   }
 
   /** Holds the statements that contain `sqlFragment` during the first launch of the page. */

@@ -3,6 +3,7 @@ import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-k
 import Config from 'react-native-config';
 import { getTimeZone } from 'react-native-localize';
 import { bundledCatalogSeed } from '../assets/catalog';
+import { createActivationCodeBilling } from '../services/billing/activationCodeBilling';
 import type { PlatformServices } from '../types/platformServices';
 import { appleSignIn } from './appleSignIn';
 import { createClock } from './clock';
@@ -23,6 +24,7 @@ export function createNativeServices(): PlatformServices {
     appleSignIn,
     catalogSeed: bundledCatalogSeed,
     clock: createClock(getTimeZone),
+    createBilling: createActivationCodeBilling,
     httpClient: createHttpClient(Config.API_URL),
     lifecycle: createAppLifecycle(),
     network: createNetworkMonitor(),

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { FloatingTabBar } from '../components/FloatingTabBar';
 import { useCatalogSync } from '../hooks/useCatalogSync';
+import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh';
 import { HomeScreen } from '../screens/HomeScreen';
 import { GROUP_TABS } from './groupScreens';
 import { LIBRARY_TABS } from './libraryScreens';
@@ -10,6 +11,7 @@ import { STATS_TABS } from './statsScreens';
 
 function MainTabsLayout({ children }: PropsWithChildren): ReactNode {
   useCatalogSync();
+  useEntitlementRefresh();
   return children;
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SyncBanner } from '../components/Account/SyncBanner';
 import { DoneHero } from '../components/Home/DoneHero';
 import { HomeAppBar } from '../components/Home/HomeAppBar';
 import { HomeNotices } from '../components/Home/HomeNotices';
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactElement {
   return (
     <ScreenContainer header={<HomeAppBar streakDays={summaryQuery.data?.streakDays} />}>
       <ScreenScroll>
+        <SyncBanner />
         {!isOnline && <OfflineBanner message={t('home.offlineMessage')} />}
         <QueryView query={summaryQuery} placeholder={PLACEHOLDER}>
           {summary => (

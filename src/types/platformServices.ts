@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { CatalogTheory } from '../domain/catalog';
 import type { AppleSignIn } from './appleSignIn';
+import type { BillingFactory } from './billing';
 import type { SqlConnection } from './database';
 import type {
   AppLifecycle,
@@ -24,6 +25,7 @@ export interface PlatformServices {
   appleSignIn: AppleSignIn;
   catalogSeed: CatalogSeed;
   clock: Clock;
+  createBilling: BillingFactory;
   /** Its `baseURL` is the server's address. */
   httpClient: AxiosInstance;
   lifecycle: AppLifecycle;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 
-export type PaywallReason = 'cardQuota' | 'challengeQuota' | 'premiumFeature';
+export type PaywallReason = 'cardQuota' | 'challengeQuota' | 'premiumFeature' | 'extension';
 
 export function PaywallScreen({
   route,
