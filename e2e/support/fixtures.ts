@@ -7,6 +7,10 @@ export const test = base.extend<{ app: AppDriver; secondApp: AppDriver }>({
   app: async ({ page }, provide) => {
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error.stack));
+    await page.addInitScript(
+      fontScale => localStorage.setItem('preview.fontScale', fontScale),
+      process.env.FONT_SCALE ?? '1',
+    );
     await provide(new AppDriver(page));
     expect(pageErrors).toEqual([]);
   },

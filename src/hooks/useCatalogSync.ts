@@ -1,9 +1,8 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit/function';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { uploadCardReports } from '../services/cardReports';
 import { updateCatalog } from '../services/catalogUpdates';
-import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 
 /**
@@ -14,26 +13,33 @@ import { useServices } from './useServices';
 export function useCatalogSync(): void {
   const services = useServices();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(
-    services.lifecycle.subscribe,
-    services.lifecycle.isForeground,
-  );
-  const isActive = useIsOnline() && isForeground;
-  const isCatalogCurrent = useRef(false);
 
   useEffect(() => {
-    isCatalogCurrent.current = false;
-    if (isActive) {
-      uploadCardReports(services).catch(noop);
-    }
-  }, [services, isActive]);
+    const { lifecycle, network } = services;
+    let isCatalogCurrent = false;
 
-  useEffect(() => {
-    if (isActive && isFocused && !isCatalogCurrent.current) {
-      updateCatalog(services, navigation.isFocused).then(isCurrent => {
-        isCatalogCurrent.current = isCurrent;
-      }, noop);
+    function refreshCatalog(): void {
+      if (!isCatalogCurrent && network.isOnline() && navigation.isFocused()) {
+        updateCatalog(services, navigation.isFocused).then(isCurrent => {
+          isCatalogCurrent = isCurrent;
+        }, noop);
+      }
     }
-  }, [services, navigation, isActive, isFocused]);
+
+    function exchangeChanges(): void {
+      if (network.isOnline() && lifecycle.isForeground()) {
+        isCatalogCurrent = false;
+        refreshCatalog();
+        uploadCardReports(services).catch(noop);
+      }
+    }
+
+    exchangeChanges();
+    const unsubscribers = [
+      network.subscribe(exchangeChanges),
+      lifecycle.subscribe(exchangeChanges),
+      navigation.addListener('focus', refreshCatalog),
+    ];
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  }, [services, navigation]);
 }
