@@ -5,6 +5,8 @@ import { parseISO } from 'date-fns/parseISO';
 import type { LocalDate } from '../domain/calendar';
 import type { Language } from '../domain/catalog';
 
+const DAYS_PER_YEAR = 365;
+
 const DATE_LOCALES = { en: enUS, ko };
 
 const DATE_PATTERNS = {
@@ -45,6 +47,11 @@ export interface Formatters {
 
 export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
   return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
+/** Returns a short pattern that is unambiguous over a span of `dayCount` days. */
+export function selectDatePattern(dayCount: number): keyof typeof DATE_PATTERNS {
+  return Math.abs(dayCount) < DAYS_PER_YEAR ? 'monthDay' : 'shortYearMonth';
 }
 
 function createFormatters(language: Language): Formatters {

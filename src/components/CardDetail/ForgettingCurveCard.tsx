@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { addDays } from '../../domain/calendar';
 import type { ForgettingCurve } from '../../domain/forgettingCurve';
 import { useFormatters } from '../../hooks/useFormatters';
+import { selectDatePattern } from '../../i18n/formatters';
 import type { Metric } from '../../i18n/statisticsDescriptions';
 import { useToday } from '../../store/learnerStore';
 import { layout } from '../../theme/layout';
@@ -14,7 +15,7 @@ import { CurveLegend } from './CurveLegend';
 
 function CurveMetric({ label, value, align }: Metric & { align: 'left' | 'right' }): ReactElement {
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={styles.metric}>
+    <View accessible aria-label={`${label}: ${value}`} style={align === 'right' && layout.fill}>
       <AppText variant="footnote" color="textMuted" align={align}>
         {label}
       </AppText>
@@ -27,7 +28,7 @@ function CurveMetric({ label, value, align }: Metric & { align: 'left' | 'right'
 
 export function ForgettingCurveCard({ curve }: { curve: ForgettingCurve }): ReactElement {
   const { t } = useTranslation();
-  const { formatShortDate, formatPercent } = useFormatters();
+  const { formatDate, formatPercent } = useFormatters();
   const today = useToday();
   const dueOffset = curve.duePoint.dayOffset;
   const dueLabel =
@@ -36,7 +37,7 @@ export function ForgettingCurveCard({ curve }: { curve: ForgettingCurve }): Reac
       : t('cardDetail.nextReview', { count: dueOffset });
   return (
     <SurfaceCard style={styles.card}>
-      <View style={layout.spreadRow}>
+      <View style={layout.row}>
         <CurveMetric
           align="left"
           label={t('cardDetail.memoryToday')}
@@ -45,7 +46,7 @@ export function ForgettingCurveCard({ curve }: { curve: ForgettingCurve }): Reac
         <CurveMetric
           align="right"
           label={dueLabel}
-          value={formatShortDate(addDays(today, dueOffset), today)}
+          value={formatDate(addDays(today, dueOffset), selectDatePattern(dueOffset))}
         />
       </View>
       <RetentionChart curve={curve} />
@@ -57,4 +58,4 @@ export function ForgettingCurveCard({ curve }: { curve: ForgettingCurve }): Reac
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 8 }, metric: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ card: { gap: 8 } });

@@ -101,7 +101,7 @@ export function AccuracyHeatmap({ rows }: { rows: HeatmapRow[] }): ReactElement 
 }
 
 const CELL_GAP = 3;
-const ROW_LABEL_WIDTH = 48;
+const ROW_LABEL_WIDTH = 52;
 
 const styles = StyleSheet.create({
   grid: { gap: CELL_GAP },

@@ -9,8 +9,8 @@ import type { Position } from './ChartMarks';
 /** The space that a chart leaves above its highest value. */
 export const TOOLTIP_HEIGHT = 34;
 
-const LABEL_HEIGHT = 22;
-const ARROW_SIZE = 8;
+const LABEL_HEIGHT = 24;
+const ARROW_SIZE = 6;
 
 interface ChartTooltipProps extends Position {
   text: string;
@@ -27,7 +27,6 @@ export function ChartTooltip({ x, y, text, chartWidth }: ChartTooltipProps): Rea
       aria-hidden
       style={[styles.container, { top: y - TOOLTIP_HEIGHT }, labelWidth === 0 && styles.unmeasured]}
     >
-      <View style={[styles.arrow, { left: x - ARROW_SIZE / 2 }]} />
       <View
         onLayout={event => setLabelWidth(event.nativeEvent.layout.width)}
         style={[styles.label, { transform: [{ translateX: left }] }]}
@@ -36,6 +35,7 @@ export function ChartTooltip({ x, y, text, chartWidth }: ChartTooltipProps): Rea
           {text}
         </AppText>
       </View>
+      <View style={[styles.arrow, { left: x - ARROW_SIZE / 2 }]} />
     </View>
   );
 }
@@ -49,11 +49,13 @@ const useStyles = createStyleHook(({ colors }) => ({
     height: LABEL_HEIGHT,
     paddingHorizontal: 8,
     borderRadius: RADII.small,
+    borderWidth: 1,
+    borderColor: colors.surface,
     backgroundColor: colors.textPrimary,
   },
   arrow: {
     position: 'absolute',
-    top: LABEL_HEIGHT - 6,
+    top: LABEL_HEIGHT - 4,
     width: ARROW_SIZE,
     height: ARROW_SIZE,
     backgroundColor: colors.textPrimary,

@@ -10,6 +10,8 @@ const COLUMN_CHART_HEIGHT = 164;
 
 const BASELINE_Y = COLUMN_CHART_HEIGHT - AXIS_LABEL_HEIGHT;
 const TICK_COUNT = 3;
+// The selected marker is wider than the last column of a month.
+const END_PADDING = 6;
 
 export interface ChartColumn {
   /** Null draws no mark. */
@@ -49,7 +51,7 @@ export function ColumnChart({
   const scaleY = scaleLinear(domain, [BASELINE_Y, TOOLTIP_HEIGHT]).nice(TICK_COUNT);
 
   function renderChart(width: number): ReactElement {
-    const scaleX = scaleLinear([0, columns.length], [VALUE_AXIS_WIDTH, width]);
+    const scaleX = scaleLinear([0, columns.length], [VALUE_AXIS_WIDTH, width - END_PADDING]);
     const points = columns.map((column, index) => ({
       ...column,
       x: scaleX(index + 0.5),

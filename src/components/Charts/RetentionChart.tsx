@@ -9,6 +9,7 @@ import type { CurvePoint, ForgettingCurve } from '../../domain/forgettingCurve';
 import { DUE_RETENTION } from '../../domain/retention';
 import { GRADE_NAMES } from '../../domain/scheduler';
 import { useFormatters } from '../../hooks/useFormatters';
+import { selectDatePattern } from '../../i18n/formatters';
 import { useToday } from '../../store/learnerStore';
 import { GRADE_CHART_COLORS } from '../../theme/colors';
 import { useAppTheme } from '../../theme/theme';
@@ -21,7 +22,6 @@ import { ChartTooltip, TOOLTIP_HEIGHT } from './ChartTooltip';
 const HEIGHT = 216;
 const BASELINE_Y = HEIGHT - AXIS_LABEL_HEIGHT;
 const DATE_LABEL_WIDTH = 58;
-const MAX_SPAN_WITHOUT_YEAR_DAYS = 365;
 
 /** Keeps each of `dayOffsets`, in order of priority, whose label overlaps no earlier one. */
 function selectDateTicks(dayOffsets: number[], scaleX: (dayOffset: number) => number): number[] {
@@ -68,8 +68,7 @@ export function RetentionChart({ curve }: { curve: ForgettingCurve }): ReactElem
   const [startOffset, ...laterOffsets] = reviews.map(review => review.dayOffset);
   const endOffset = forecastPoints[forecastPoints.length - 1].dayOffset;
   const tickOffsets = [0, duePoint.dayOffset, startOffset, ...laterOffsets.reverse()];
-  const tickPattern =
-    endOffset - startOffset > MAX_SPAN_WITHOUT_YEAR_DAYS ? 'shortYearMonth' : 'monthDay';
+  const tickPattern = selectDatePattern(endOffset - startOffset);
 
   function renderChart(width: number): ReactElement {
     const scaleX = scaleLinear(

@@ -52,7 +52,7 @@ function SubjectRow({ subjectId, name, accuracy, accuracyLabel }: ReportSubjectR
 
 function MissedCardRow({ prompt, answer, missCountLabel }: ReportCardRow): ReactElement {
   return (
-    <View accessible style={layout.row}>
+    <View accessible style={[layout.row, styles.cardRow]}>
       <View style={layout.fill}>
         <AppText variant="footnote" numberOfLines={3}>
           {prompt}
@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
   },
   header: { paddingBottom: 14, borderBottomWidth: 3, borderColor: LIGHT_THEME.colors.accent },
   section: { gap: 8 },
+  cardRow: { paddingTop: 8, borderTopWidth: 1, borderColor: LIGHT_THEME.colors.border },
   subjectName: { width: 112 },
   percent: { minWidth: 38 },
 });
