@@ -15,12 +15,20 @@ export const MAX_IMPORT_ROW_COUNT = 5000;
 /** Reading stops here. The margin is for title and heading rows, which are not cards. */
 const MAX_READ_ROW_COUNT = MAX_IMPORT_ROW_COUNT + 100;
 const EXCEL_DELIMITER_LINE = /^sep=([\t,;|])$/;
+const MARKDOWN_FENCE_LINE = /^```\w*$/gm;
 
 export interface PastedRow extends CardSides {
   lineNumber: number;
   /** The cell of a subject column; empty without one. */
   subjectName: string;
-  problem: CardProblem | 'unclosedQuote' | null;
+  problem: CardProblem | 'unclosedQuote' | 'noDelimiter' | null;
+}
+
+function findRowProblem(row: DelimitedRow, card: CardSides): PastedRow['problem'] {
+  if (row.hasQuoteError) {
+    return 'unclosedQuote';
+  }
+  return row.cells.length === 1 && card.back === '' ? 'noDelimiter' : findCardProblem(card);
 }
 
 function createPastedRow(row: DelimitedRow, sides: CardSides, subjectName: string): PastedRow {
@@ -29,7 +37,7 @@ function createPastedRow(row: DelimitedRow, sides: CardSides, subjectName: strin
     ...card,
     lineNumber: row.lineNumber,
     subjectName,
-    problem: row.hasQuoteError ? 'unclosedQuote' : findCardProblem(card),
+    problem: findRowProblem(row, card),
   };
 }
 
@@ -60,14 +68,22 @@ function convertTableRows(rows: DelimitedRow[], delimiter: string): PastedRow[] 
  * null when there are more than MAX_IMPORT_ROW_COUNT.
  */
 export function parsePastedRows(pastedText: string): PastedRow[] | null {
-  const lines = pastedText.replace(/\uFEFF/g, '').split(/\r\n?|\n/);
+  const lines = pastedText
+    .replace(/\uFEFF/g, '')
+    .replace(MARKDOWN_FENCE_LINE, '')
+    .split(/\r\n?|\n/);
   const ankiHeader = parseAnkiHeader(lines);
   const excelDelimiter = EXCEL_DELIMITER_LINE.exec(lines[0])?.[1];
   const headerLineCount = excelDelimiter ? 1 : ankiHeader.lineCount;
   // Header lines become blank lines, so that line numbers refer to the pasted text.
   const body = lines.fill('', 0, headerLineCount).join('\n');
   const text = headerLineCount > 0 ? body : splitSemicolonRows(body);
-  const delimiter = ankiHeader.delimiter ?? excelDelimiter ?? detectDelimiter(text);
+  // A spreadsheet that saves an Anki file changes the delimiter but keeps the header.
+  const declaredDelimiter = ankiHeader.delimiter ?? excelDelimiter;
+  const delimiter =
+    declaredDelimiter && text.includes(declaredDelimiter)
+      ? declaredDelimiter
+      : detectDelimiter(text);
 
   const rows = parseRows(text, delimiter, MAX_READ_ROW_COUNT);
   if (rows.length === MAX_READ_ROW_COUNT) {
