@@ -33,6 +33,8 @@ const FILTER_CONDITIONS: Record<CardFilter, string> = {
   own: 'theory_id IS NULL',
 };
 
+const CARD_ORDER = 'theory_id, sort_index, id DESC';
+
 const MASTERY_COLUMNS = `count(*) AS cardCount,
   total(${FILTER_CONDITIONS.mastered}) AS masteredCount`;
 
@@ -88,6 +90,7 @@ export async function listLibraryCards(
   { today, language, limit }: { today: LocalDate; language: Language; limit: number },
 ): Promise<LibraryCard[]> {
   const condition = buildScopeCondition(scope);
+  // The subquery selects the page first, so that texts and statuses are read only for its rows.
   const rows = await database.selectRows<SqlRow<LibraryCard>>(
     `SELECT id, theory_id AS theoryId, subject_id AS subjectId, type, prompt, answer,
       due_at AS dueAt, ${FILTER_CONDITIONS.bookmarked} AS isBookmarked,
@@ -99,8 +102,9 @@ export async function listLibraryCards(
         WHEN ${FILTER_CONDITIONS.mastered} THEN 'mastered'
         ELSE 'scheduled' END AS status
     FROM active_cards JOIN card_texts ON card_id = id AND language = ?2
-    WHERE ${condition.sql}
-    ORDER BY theory_id, sort_index, id DESC LIMIT CAST(? AS INTEGER)`,
+    WHERE id IN (SELECT id FROM active_cards WHERE ${condition.sql}
+      ORDER BY ${CARD_ORDER} LIMIT CAST(? AS INTEGER))
+    ORDER BY ${CARD_ORDER}`,
     [today, language, ...condition.parameters, limit],
   );
   return rows.map(row => ({

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { CARD_SIDES, findCardProblem } from '../domain/ownCard';
 import type { OwnCard } from '../domain/syncRecord';
 
@@ -20,6 +21,11 @@ export function useOwnCardForm(initialCard: OwnCard): OwnCardForm {
   const [card, setCard] = useState(initialCard);
   const [resetCount, setResetCount] = useState(0);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
+  const showErrors = (): void => {
+    // On a small phone the keyboard would cover the field that has the error.
+    Keyboard.dismiss();
+    setAreErrorsShown(true);
+  };
   return {
     card,
     initialCard,
@@ -27,7 +33,7 @@ export function useOwnCardForm(initialCard: OwnCard): OwnCardForm {
     areErrorsShown,
     hasTextChanges: CARD_SIDES.some(side => card[side].trim() !== initialCard[side]),
     updateCard: changes => setCard(current => ({ ...current, ...changes })),
-    submitCard: onValid => (findCardProblem(card) ? setAreErrorsShown(true) : onValid(card)),
+    submitCard: onValid => (findCardProblem(card) ? showErrors() : onValid(card)),
     resetText() {
       setCard(({ subjectId }) => ({ ...initialCard, subjectId }));
       setAreErrorsShown(false);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit/array';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheoryCards } from '../../hooks/queries/useTheoryCards';
@@ -43,19 +43,22 @@ function CardPreview({ theory }: { theory: TheoryProgress }): ReactElement {
   );
 }
 
-export function ExpandableTheory({ theory }: { theory: TheoryProgress }): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+interface ExpandableTheoryProps {
+  theory: TheoryProgress;
+  isExpanded: boolean;
+  onToggle: (theoryId: string) => void;
+}
+
+function TheoryWithPreview({ theory, isExpanded, onToggle }: ExpandableTheoryProps): ReactElement {
   return (
     <>
-      <TheoryRow
-        theory={theory}
-        isExpanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
+      <TheoryRow theory={theory} isExpanded={isExpanded} onPress={() => onToggle(theory.id)} />
       {isExpanded && <CardPreview theory={theory} />}
     </>
   );
 }
+
+export const ExpandableTheory = memo(TheoryWithPreview);
 
 const useStyles = createStyleHook(({ colors }) => ({
   preview: {

@@ -39,6 +39,6 @@ export function SearchLauncher(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, paddingRight: 4, borderRadius: RADII.button },
+  card: { flex: 1, gap: 0, padding: 0, paddingRight: 4, borderRadius: RADII.button },
   field: { flex: 1, minHeight: 46, paddingLeft: SPACING.cardPadding },
 });

@@ -40,14 +40,15 @@ export function SubjectField({ selectedId, onChange }: SubjectFieldProps): React
         <BottomSheet title={t('ownCards.subject')} onClose={() => setIsOpen(false)}>
           <View role="radiogroup" style={layout.grid}>
             {SUBJECT_IDS.map(subjectId => (
-              <ChoiceChip
-                key={subjectId}
-                role="radio"
-                tone={subjectId}
-                label={t(`common.subjects.${subjectId}`)}
-                isSelected={subjectId === selectedId}
-                onPress={() => selectSubject(subjectId)}
-              />
+              <View key={subjectId} style={layout.gridCell}>
+                <ChoiceChip
+                  role="radio"
+                  tone={subjectId}
+                  label={t(`common.subjects.${subjectId}`)}
+                  isSelected={subjectId === selectedId}
+                  onPress={() => selectSubject(subjectId)}
+                />
+              </View>
             ))}
           </View>
         </BottomSheet>

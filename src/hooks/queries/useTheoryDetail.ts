@@ -3,7 +3,9 @@ import { findTheoryDetail, type TheoryDetail } from '../../services/theories';
 import { useLocalQuery } from './useLocalQuery';
 
 export function useTheoryDetail(theoryId: string): UseQueryResult<TheoryDetail | null> {
-  return useLocalQuery(['theoryDetail', theoryId], (services, language) =>
-    findTheoryDetail(services, theoryId, language),
+  return useLocalQuery(
+    ['theoryDetail', theoryId],
+    (services, language) => findTheoryDetail(services, theoryId, language),
+    { keepsPreviousData: true },
   );
 }

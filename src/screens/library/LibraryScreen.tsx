@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Plus from 'lucide-react-native/icons/plus';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
 import { SearchLauncher } from '../../components/Library/SearchLauncher';
 import { SubjectTile } from '../../components/Library/SubjectTile';
 import { ListCard } from '../../components/ListCard';
@@ -31,6 +33,7 @@ export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
   const summaryQuery = useLibrarySummary();
   const summary = summaryQuery.data;
+  const openOwnCards = (): void => navigation.navigate('OwnCards', {});
   const masteryLine = summary && (
     <AppText variant="footnote" color="textMuted">
       {t('library.cardsMastered', {
@@ -44,7 +47,10 @@ export function LibraryScreen(): ReactElement {
       header={<LargeAppBar title={t('common.tabs.library')} trailing={masteryLine} />}
     >
       <ScreenScroll>
-        <SearchLauncher />
+        <View style={layout.row}>
+          <SearchLauncher />
+          <IconButton icon={Plus} label={t('library.addCards')} onPress={openOwnCards} />
+        </View>
         <QueryView query={summaryQuery} placeholder={PLACEHOLDER}>
           {({ subjects }) => (
             <>
@@ -59,7 +65,7 @@ export function LibraryScreen(): ReactElement {
                   tone="accentSubtle"
                   title={t('ownCards.title')}
                   subtitle={t('ownCards.description')}
-                  onPress={() => navigation.navigate('OwnCards', {})}
+                  onPress={openOwnCards}
                 />
                 <ListRow
                   icon={Bookmark}

@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { xor } from 'es-toolkit/array';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { ExpandableTheory } from '../../components/Library/ExpandableTheory';
@@ -32,6 +33,9 @@ export function SubjectScreen({
   const detailQuery = useSubjectDetail(subjectId);
   const detail = detailQuery.isSuccess ? detailQuery.data : null;
   const theories = detail?.theories ?? [];
+  // The list unmounts distant rows, so a row cannot hold this state itself.
+  const [expandedIds, setExpandedIds] = useState<string[]>([]);
+  const toggleTheory = useCallback((id: string) => setExpandedIds(ids => xor(ids, [id])), []);
   const searchButton = (
     <IconButton
       icon={Search}
@@ -55,7 +59,11 @@ export function SubjectScreen({
         data={theories}
         renderItem={({ item, index }) => (
           <ListSegment index={index} itemCount={theories.length}>
-            <ExpandableTheory theory={item} />
+            <ExpandableTheory
+              theory={item}
+              isExpanded={expandedIds.includes(item.id)}
+              onToggle={toggleTheory}
+            />
           </ListSegment>
         )}
         ListHeaderComponent={
