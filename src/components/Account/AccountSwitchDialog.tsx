@@ -10,23 +10,19 @@ import { AccountActionDialog } from './AccountActionDialog';
 interface AccountSwitchDialogProps {
   signIn: VerifiedSignIn;
   onSignedIn: (signIn: VerifiedSignIn) => void;
-  onClose: () => void;
+  onDecline: () => void;
 }
 
 /** Asks before the data of one email or Apple account is uploaded to another. */
 export function AccountSwitchDialog({
   signIn,
   onSignedIn,
-  onClose,
+  onDecline,
 }: AccountSwitchDialogProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
   const confirmation = useAccountMutation(confirmSignIn);
-  const handleSuccess = (): void => {
-    onClose();
-    onSignedIn(signIn);
-  };
   return (
     <AccountActionDialog
       icon={ArrowRightLeft}
@@ -38,12 +34,12 @@ export function AccountSwitchDialog({
       mutation={confirmation}
       confirm={{
         label: t('account.switch.confirm'),
-        onPress: () => confirmation.mutate(signIn, { onSuccess: handleSuccess }),
+        onPress: () => confirmation.mutate(signIn, { onSuccess: () => onSignedIn(signIn) }),
       }}
       cancelLabel={t('account.switch.cancel')}
       onCancel={() => {
         cancelSignIn(services, signIn);
-        onClose();
+        onDecline();
       }}
     />
   );

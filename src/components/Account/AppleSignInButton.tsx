@@ -7,6 +7,7 @@ import { signInWithApple, type VerifiedSignIn } from '../../services/account/sig
 import { layout } from '../../theme/layout';
 import { createStyleHook } from '../../theme/theme';
 import { RADII, SIZES } from '../../theme/tokens';
+import { AppText } from '../AppText';
 import { ErrorMessage } from '../ErrorMessage';
 import { Touchable } from '../Touchable';
 import { AccountSwitchDialog } from './AccountSwitchDialog';
@@ -30,6 +31,9 @@ export function AppleSignInButton({ onSignedIn }: AppleSignInButtonProps): React
   };
   return (
     <>
+      <AppText variant="footnote" color="textMuted" align="center">
+        {t('account.signIn.or')}
+      </AppText>
       <Touchable
         aria-label={label}
         aria-busy={isPending}
@@ -45,7 +49,7 @@ export function AppleSignInButton({ onSignedIn }: AppleSignInButtonProps): React
       </Touchable>
       {error && <ErrorMessage message={describeError(t, error)} />}
       {data?.needsConfirmation && (
-        <AccountSwitchDialog signIn={data} onSignedIn={onSignedIn} onClose={reset} />
+        <AccountSwitchDialog signIn={data} onSignedIn={onSignedIn} onDecline={reset} />
       )}
     </>
   );

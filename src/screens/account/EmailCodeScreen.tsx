@@ -119,7 +119,7 @@ export function EmailCodeScreen({ route }: EmailCodeScreenProps): ReactElement {
         <AccountSwitchDialog
           signIn={verification.data}
           onSignedIn={completeSignIn}
-          onClose={verification.reset}
+          onDecline={navigation.goBack}
         />
       )}
     </StepLayout>

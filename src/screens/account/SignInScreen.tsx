@@ -80,8 +80,8 @@ export function SignInScreen({ route }: SignInScreenProps): ReactElement {
         onChangeText={handleInputChange}
         onSubmitEditing={submitEmail}
       />
-      {appleSignIn.isSupported && <AppleSignInButton onSignedIn={completeSignIn} />}
       <EmailPrivacyNote />
+      {appleSignIn.isSupported && <AppleSignInButton onSignedIn={completeSignIn} />}
     </StepLayout>
   );
 }

@@ -13,14 +13,15 @@ import { useProfile } from '../../store/learnerStore';
 export function ExamDateStepScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [selectedDate, setSelectedDate] = useState(useProfile().examDate);
+  const storedDate = useProfile().examDate;
+  const [selectedDate, setSelectedDate] = useState(storedDate);
   const profileUpdate = useLocalMutation(updateProfile);
   const submitExamDate = (examDate: LocalDate | null): void =>
     profileUpdate.mutate({ examDate }, { onSuccess: () => navigation.navigate('SubjectsStep') });
 
   return (
     <StepLayout
-      header={<StepAppBar stepNumber={1} onSkip={() => submitExamDate(null)} />}
+      header={<StepAppBar stepNumber={1} onSkip={() => submitExamDate(storedDate)} />}
       title={t('onboarding.examDate.title')}
       description={t('onboarding.examDate.description')}
       footer={<Button label={t('common.continue')} onPress={() => submitExamDate(selectedDate)} />}

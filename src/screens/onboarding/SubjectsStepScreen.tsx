@@ -16,7 +16,8 @@ export function SubjectsStepScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const [selectedIds, setSelectedIds] = useState(useProfile().preferredSubjectIds);
+  const storedIds = useProfile().preferredSubjectIds;
+  const [selectedIds, setSelectedIds] = useState(storedIds);
   const submission = useLocalMutation(async (services, preferredSubjectIds: SubjectId[]) => {
     await updateProfile(services, { preferredSubjectIds });
     if (account.status === 'signedIn') {
@@ -28,7 +29,7 @@ export function SubjectsStepScreen(): ReactElement {
 
   return (
     <StepLayout
-      header={<StepAppBar stepNumber={2} onSkip={() => submission.mutate([])} />}
+      header={<StepAppBar stepNumber={2} onSkip={() => submission.mutate(storedIds)} />}
       title={t('onboarding.subjects.title')}
       description={t('onboarding.subjects.description')}
       footer={
