@@ -18,7 +18,7 @@ import { ListRow } from '../ListRow';
 function useLastSyncLine(): string {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const { lastSyncedAt } = useSyncState();
   if (lastSyncedAt === null) {
     return t('account.sync.neverSynced');
@@ -27,7 +27,7 @@ function useLastSyncLine(): string {
   const [localDate, localTime] = new Date(localEpochMs).toISOString().split('T');
   return t('account.sync.lastSynced', {
     date: formatDate(localDate, 'monthDay'),
-    time: localTime.slice(0, 5),
+    time: formatTime(localTime.slice(0, 5)),
   });
 }
 
