@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { LibraryCard } from '../../domain/library';
+import type { CardScope, LibraryCard } from '../../domain/library';
 import type { LibrarySearch } from '../../hooks/queries/useLibrarySearch';
 import type { TheoryProgress } from '../../services/library';
 import { SPACING } from '../../theme/tokens';
@@ -20,7 +20,18 @@ type SearchItem = TheoryProgress | LibraryCard;
 // Each keystroke replaces the rows, so few are kept mounted outside the viewport.
 const WINDOW_SIZE = 5;
 
-function SearchRow({ item, showsNote }: { item: SearchItem; showsNote: boolean }): ReactElement {
+/** A filter alone hides the answers, because its list precedes a review of the same cards. */
+function getCardSubtitle(
+  card: LibraryCard,
+  { filter, searchTerms = [] }: CardScope,
+): string | null {
+  if (filter === 'noted') {
+    return card.note;
+  }
+  return filter === 'own' || searchTerms.length > 0 ? card.answer : null;
+}
+
+function SearchRow({ item, scope }: { item: SearchItem; scope: CardScope }): ReactElement {
   const navigation = useNavigation();
   return 'title' in item ? (
     <TheoryRow
@@ -28,7 +39,7 @@ function SearchRow({ item, showsNote }: { item: SearchItem; showsNote: boolean }
       onPress={() => navigation.navigate('Theory', { theoryId: item.id, source: 'library' })}
     />
   ) : (
-    <CardRow card={item} subtitle={showsNote ? item.note : item.answer} />
+    <CardRow card={item} subtitle={getCardSubtitle(item, scope)} />
   );
 }
 
@@ -48,7 +59,7 @@ export function SearchResultList({
 }: SearchResultListProps): ReactElement {
   const { t } = useTranslation();
   const result = resultQuery.isSuccess ? resultQuery.data : null;
-  const { theories = [], cards = [], cardCount = 0 } = result ?? {};
+  const { theories = [], cards = [], cardCount = 0, scope = {} } = result ?? {};
 
   const renderItem = ({ item, index }: { item: SearchItem; index: number }): ReactElement => {
     const isTheory = index < theories.length;
@@ -64,7 +75,7 @@ export function SearchResultList({
           </View>
         )}
         <ListSegment index={sectionIndex} itemCount={count}>
-          <MemoizedSearchRow item={item} showsNote={result?.scope.filter === 'noted'} />
+          <MemoizedSearchRow item={item} scope={scope} />
         </ListSegment>
       </>
     );
