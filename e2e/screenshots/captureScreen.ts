@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { listControlDefects } from './auditControls';
 
 const DEVICES = {
   390: { height: 844, insets: { top: 47, bottom: 34 } },
@@ -52,6 +53,7 @@ export async function captureScreen(page: Page, name: string) {
         path: `build/screenshots/${name}.${suffix}.png`,
         animations: 'disabled',
       });
+      expect.soft(await listControlDefects(page), `${name}.${suffix}`).toEqual([]);
     }
   }
   await applyVariant(page, session, DEFAULT_VARIANT);

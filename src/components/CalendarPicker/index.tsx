@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { chunk } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   addDays,
   getMonthStart,
@@ -19,6 +19,9 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { SurfaceCard } from '../SurfaceCard';
 import { Touchable } from '../Touchable';
+
+// Below this screen width, seven touch targets fit only without the usual padding.
+const MIN_PADDED_WIDTH = 375;
 
 interface CalendarPickerProps {
   selectedDate: LocalDate | null;
@@ -45,6 +48,7 @@ export function CalendarPicker({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [monthStart, setMonthStart] = useState(getMonthStart(initialDate));
+  const isNarrow = useWindowDimensions().width < MIN_PADDED_WIDTH;
   const rows = listCalendarRows(monthStart);
 
   function renderDay(date: LocalDate): ReactElement {
@@ -77,7 +81,7 @@ export function CalendarPicker({
   }
 
   return (
-    <SurfaceCard style={styles.card}>
+    <SurfaceCard style={[styles.card, isNarrow && styles.narrowCard]}>
       <View style={styles.header}>
         <AppText role="heading" aria-live="polite" variant="heading" style={layout.fill}>
           {formatDate(monthStart, 'yearMonth')}
@@ -121,6 +125,7 @@ export function CalendarPicker({
 
 const useStyles = createStyleHook(({ colors }) => ({
   card: { padding: 12, gap: 8 },
+  narrowCard: { marginHorizontal: -15, paddingHorizontal: 0 },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 12 },
   row: { flexDirection: 'row' },
   cell: { flex: 1, alignItems: 'center', paddingVertical: 1 },
