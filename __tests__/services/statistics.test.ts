@@ -178,6 +178,33 @@ describe('due forecast', () => {
 });
 
 describe('streak', () => {
+  async function gradeOnDatesOutOfOrder() {
+    await gradeCardAt(services, '2027-02-28 08:00', 'knewIt');
+    await gradeCardAt(services, '2027-03-02 08:00', 'knewIt');
+    const middleLog = await gradeCardAt(services, '2027-03-01 08:00', 'knewIt');
+    setSeoulTime(services, '2027-03-02 21:00');
+    return middleLog;
+  }
+
+  it('joins two streaks when the date between them gets an answer', async () => {
+    await gradeOnDatesOutOfOrder();
+
+    expect(await getStreakDays(services)).toBe(3);
+  });
+
+  it('splits a streak when the only answer of a date is undone', async () => {
+    await setLogFlag(services, [await gradeOnDatesOutOfOrder()], 'isVoided');
+
+    expect(await getStreakDays(services)).toBe(1);
+  });
+
+  it('ignores answers dated after today', async () => {
+    await gradeOnDatesOutOfOrder();
+    setSeoulTime(services, '2027-03-01 21:00');
+
+    expect(await getStreakDays(services)).toBe(2);
+  });
+
   it.each([
     ['2027-03-01', 2],
     ['2027-03-02', 2],

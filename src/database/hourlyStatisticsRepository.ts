@@ -1,6 +1,6 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniq, uniqBy } from 'es-toolkit/array';
 import type { AnswerTotals } from '../domain/answerTotals';
-import type { LocalDate, LocalTime } from '../domain/calendar';
+import { addDays, type LocalDate, type LocalTime } from '../domain/calendar';
 import type { SubjectId } from '../domain/catalog';
 import type { BucketTotals } from '../domain/period';
 import type { WeekdayHourCounts } from '../domain/timeOfDay';
@@ -15,8 +15,8 @@ export interface SubjectTotals extends AnswerTotals {
   subjectId: SubjectId;
 }
 
-/** Recounts `hours` from the logs. Answers to cards that are not stored get subject_id ''. */
-export function buildStatisticsRefresh(hours: LocalTime[]): SqlStatement[] {
+/** Answers to cards that are not stored get subject_id ''. */
+function buildHourRefresh(hours: LocalTime[]): SqlStatement[] {
   return uniqBy(hours, hour => `${hour.localDate} ${hour.localHour}`).flatMap(
     ({ localDate, localHour }) => [
       {
@@ -35,6 +35,27 @@ export function buildStatisticsRefresh(hours: LocalTime[]): SqlStatement[] {
       },
     ],
   );
+}
+
+/** A change on `date` can start or join a streak on that date and on the next. */
+function buildStreakStartRefresh(date: LocalDate): SqlStatement[] {
+  const parameters = [date, addDays(date, 1)];
+  return [
+    { sql: 'DELETE FROM streak_starts WHERE local_date IN (?, ?)', parameters },
+    {
+      sql: `INSERT INTO streak_starts (local_date)
+        SELECT day FROM (SELECT ? AS day UNION ALL SELECT ?)
+        WHERE EXISTS (SELECT 1 FROM hourly_statistics WHERE local_date = day)
+          AND NOT EXISTS (SELECT 1 FROM hourly_statistics WHERE local_date = date(day, '-1 day'))`,
+      parameters,
+    },
+  ];
+}
+
+/** Recounts `hours` from the logs. */
+export function buildStatisticsRefresh(hours: LocalTime[]): SqlStatement[] {
+  const dates = uniq(hours.map(hour => hour.localDate));
+  return [...buildHourRefresh(hours), ...dates.flatMap(buildStreakStartRefresh)];
 }
 
 /** Both dates are inclusive. */
@@ -103,16 +124,11 @@ export function listWeekdayHourCounts(database: Database): Promise<WeekdayHourCo
 
 /** Counts the consecutive dates with an answer that end today or yesterday. */
 export async function countStreakDays(database: Database, today: LocalDate): Promise<number> {
-  // The recursion starts at today, which adds to the count only if it has an answer.
   const [{ dayCount }] = await database.selectRows<{ dayCount: number }>(
-    `WITH RECURSIVE streak (day) AS (
-      SELECT ?1
-      UNION ALL
-      SELECT date(day, '-1 day') FROM streak
-      WHERE EXISTS (SELECT 1 FROM hourly_statistics WHERE local_date = date(day, '-1 day'))
-    )
-    SELECT count(*) - 1 + EXISTS (SELECT 1 FROM hourly_statistics WHERE local_date = ?1) AS dayCount
-    FROM streak`,
+    `SELECT ifnull(julianday(end_date) - julianday(start_date) + 1, 0) AS dayCount
+    FROM (SELECT max(local_date) AS start_date FROM streak_starts WHERE local_date <= ?1),
+      (SELECT max(local_date) AS end_date FROM hourly_statistics
+        WHERE local_date BETWEEN date(?1, '-1 day') AND ?1)`,
     [today],
   );
   return dayCount;

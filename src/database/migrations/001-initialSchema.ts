@@ -96,6 +96,9 @@ export const INITIAL_SCHEMA: string[] = [
     PRIMARY KEY (local_date, local_hour, subject_id)
   ) WITHOUT ROWID`,
 
+  // Each date that has an answer when the date before it has none.
+  'CREATE TABLE streak_starts (local_date TEXT PRIMARY KEY) WITHOUT ROWID',
+
   // All-time sums of hourly_statistics, whose rows are only inserted and deleted. Monday is 0.
   `CREATE TABLE weekday_hour_totals (
     weekday_index INTEGER NOT NULL,
