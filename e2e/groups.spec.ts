@@ -1,15 +1,10 @@
 import { expect, test } from './support/fixtures';
-import {
-  confirmAction,
-  copyInviteCode,
-  createRemoteMember,
-  relaunchWithPremium,
-  submitField,
-} from './support/groups';
+import { confirmAction, copyInviteCode, createRemoteMember, submitField } from './support/groups';
+import { grantPremium } from './support/premium';
 
 async function openGroupForm(app, buttonName, nickname, reviewCount = 0) {
   await app.launchOnboarded();
-  await relaunchWithPremium(app);
+  await grantPremium(app);
   if (reviewCount > 0) {
     await app.press('Start review');
     await app.gradeCards('Knew it', reviewCount);

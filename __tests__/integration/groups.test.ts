@@ -1,4 +1,4 @@
-import { findCachedGroupOverview, refreshGroupOverview } from '../../src/services/groupOverview';
+import { fetchGroupOverview, groupOverviewCache } from '../../src/services/groupOverview';
 import {
   createGroup,
   deleteGroup,
@@ -70,13 +70,16 @@ describe('leaveGroup', () => {
 });
 
 describe('the cached group overview', () => {
-  beforeEach(() => refreshGroupOverview(member, true));
+  const refreshOverview = () =>
+    groupOverviewCache.refreshValue(member, services => fetchGroupOverview(services, true));
+
+  beforeEach(refreshOverview);
 
   it('survives a failed refresh', async () => {
     member.network.setOnline(false);
 
-    await expect(refreshGroupOverview(member, true)).rejects.toMatchObject({ code: 'unreachable' });
-    expect((await findCachedGroupOverview(member)).rankings[0].group.name).toBe('Early Risers');
+    await expect(refreshOverview()).rejects.toMatchObject({ code: 'unreachable' });
+    expect((await groupOverviewCache.getValue(member)).rankings[0].group.name).toBe('Early Risers');
   });
 
   it('is not shown to another account', async () => {
@@ -84,6 +87,6 @@ describe('the cached group overview', () => {
 
     await signInAs(member, getEmail(otherDevice));
 
-    expect(await findCachedGroupOverview(member)).toBeNull();
+    expect(await groupOverviewCache.getValue(member)).toBeNull();
   });
 });

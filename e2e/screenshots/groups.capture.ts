@@ -1,17 +1,13 @@
 import { expect, test } from '../support/fixtures';
-import {
-  copyInviteCode,
-  createRemoteMember,
-  relaunchWithPremium,
-  submitField,
-} from '../support/groups';
+import { copyInviteCode, createRemoteMember, submitField } from '../support/groups';
+import { grantPremium } from '../support/premium';
 import { captureScreen } from './captureScreen';
 
 const REVIEW_COUNTS = { EarlyBird: 186, Highlighter: 74, StickyNote: 61, DeskLamp: 47 };
 
 test('a study group', async ({ app, page }) => {
   await app.launchSampleLearner('dayTen');
-  await relaunchWithPremium(app);
+  await grantPremium(app);
   await app.openTab('Groups');
   await expect(app.getText('No groups yet')).toBeVisible();
   await captureScreen(page, 'groups-empty');
@@ -50,8 +46,8 @@ test('Groups without data', async ({ app, page }) => {
   await app.launchOnboarded();
   await app.openTab('Groups');
   await captureScreen(page, 'groups-locked');
-  await relaunchWithPremium(app);
-  await expect(page.getByRole('tablist')).toBeVisible();
+  await app.openTab('Home');
+  await grantPremium(app);
   await app.setOnline(false);
   await app.openTab('Groups');
   await captureScreen(page, 'groups-offline');

@@ -1,37 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import axios from 'axios';
 import { DEFAULT_TIME, type AppDriver } from './appDriver';
-
-function createClient(token = null) {
-  const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  return axios.create({ baseURL: process.env.VITE_API_URL, proxy: false, headers });
-}
-
-async function redeemNewCode(client) {
-  const { data: activation } = await client.post('/dev/activation-codes', { productId: 'yearly' });
-  return (await client.post('/entitlement/redeem', activation)).data;
-}
-
-/** Redeems a code for the account of the running app, and reopens the app at Home. */
-export async function relaunchWithPremium({ page }: AppDriver) {
-  const credentials = await page.waitForFunction(() => localStorage['keychain.credentials']);
-  const { token } = JSON.parse(await credentials.jsonValue());
-  const { expiresAt } = await redeemNewCode(createClient(token));
-  await page.waitForFunction(() => localStorage['settings.lastSyncedAt']);
-  await page.evaluate(
-    entitlement => {
-      const settings = JSON.parse(localStorage['settings.deviceSettings']);
-      localStorage['settings.deviceSettings'] = JSON.stringify({ ...settings, entitlement });
-    },
-    { expiresAt, refreshedAt: DEFAULT_TIME },
-  );
-  await page.reload();
-}
+import { createServerClient, redeemNewCode } from './premium';
 
 /** Returns the HTTP client of a new premium account with `reviewCount` reviews this week. */
 export async function createRemoteMember(nickname: string, reviewCount = 1) {
-  const { data: credentials } = await createClient().post('/auth/anonymous', {});
-  const client = createClient(credentials.token);
+  const { data: credentials } = await createServerClient().post('/auth/anonymous', {});
+  const client = createServerClient(credentials.token);
   const at = new Date(DEFAULT_TIME).toISOString();
   await redeemNewCode(client);
   await client.post('/sync/records', {

@@ -24,7 +24,7 @@ const EXAMPLE_MEMBERS = [
 function MembershipList(): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { memberships = [] } = useGroupOverview();
+  const memberships = useGroupOverview().data?.memberships ?? [];
   if (memberships.length === 0) {
     return null;
   }

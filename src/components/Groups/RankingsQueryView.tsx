@@ -1,18 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GroupOverviewQuery } from '../../hooks/queries/useGroupOverview';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import type { ServerQuery } from '../../hooks/queries/useServerQuery';
 import { describeError } from '../../i18n/errorDescriptions';
-import { hasErrorCode } from '../../services/api/apiError';
 import { InlineBanner } from '../InlineBanner';
 import { LoadingPlaceholder, PlaceholderList } from '../LoadingPlaceholder';
 import { OfflineBanner } from '../OfflineBanner';
 import { StateView } from '../StateView';
 
 interface RankingsQueryViewProps<Data> {
-  query: GroupOverviewQuery;
-  /** The part of `query.rankings` that the screen shows. */
+  query: ServerQuery<unknown>;
+  /** The part of `query.data` that the screen shows. */
   data: Data | undefined;
   children: (data: Data) => ReactNode;
 }
@@ -24,15 +22,14 @@ export function RankingsQueryView<Data>({
   children,
 }: RankingsQueryViewProps<Data>): ReactElement {
   const { t } = useTranslation();
-  const isOffline = !useIsOnline() || hasErrorCode(query.error, 'unreachable');
   const errorMessage = query.error && describeError(t, query.error);
   const retryAction = { label: t('common.tryAgain'), onPress: query.refetch };
 
   if (data !== undefined) {
     return (
       <>
-        {isOffline && <OfflineBanner message={t('groups.offline.banner')} />}
-        {!isOffline && errorMessage !== null && (
+        {query.isUnreachable && <OfflineBanner message={t('groups.offline.banner')} />}
+        {!query.isUnreachable && errorMessage !== null && (
           <InlineBanner
             icon={CircleAlert}
             tone="warning"
@@ -51,7 +48,7 @@ export function RankingsQueryView<Data>({
       </LoadingPlaceholder>
     );
   }
-  if (isOffline) {
+  if (query.isUnreachable) {
     return (
       <StateView
         artwork="offline"

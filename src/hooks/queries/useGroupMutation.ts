@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { groupOverviewCache } from '../../services/groupOverview';
 import type { Services } from '../../services/services';
 import { useServices } from '../useServices';
-import { GROUP_OVERVIEW_KEY } from './useGroupOverview';
 
 /** Stays pending until the overview shows the change. The caller shows `error`. */
 export function useGroupMutation<Input = void, Result = void>(
@@ -13,8 +13,8 @@ export function useGroupMutation<Input = void, Result = void>(
     mutationFn: input => runUseCase(services, input),
     networkMode: 'always',
     async onSuccess() {
-      await queryClient.cancelQueries({ queryKey: [GROUP_OVERVIEW_KEY] });
-      await queryClient.invalidateQueries({ queryKey: [GROUP_OVERVIEW_KEY] });
+      await queryClient.cancelQueries({ queryKey: [groupOverviewCache.key] });
+      await queryClient.invalidateQueries({ queryKey: [groupOverviewCache.key] });
     },
   });
 }

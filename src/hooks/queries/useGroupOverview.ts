@@ -1,46 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
-import { findCachedGroupOverview, refreshGroupOverview } from '../../services/groupOverview';
-import type { GroupRanking, Membership } from '../../services/groups';
+import {
+  fetchGroupOverview,
+  groupOverviewCache,
+  type GroupOverview,
+} from '../../services/groupOverview';
 import { useIsPremium } from '../../store/learnerStore';
-import { useIsOnline } from '../useIsOnline';
-import { useServices } from '../useServices';
-import { useLocalQuery } from './useLocalQuery';
-
-export const GROUP_OVERVIEW_KEY = 'groupOverview';
+import { useServerQuery, type ServerQuery } from './useServerQuery';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
-export interface GroupOverviewQuery {
-  memberships?: Membership[];
-  rankings?: GroupRanking[];
-  isFetching: boolean;
-  error: Error | null;
-  refetch: () => void;
-}
-
-/** Returns the cached overview at once, and refreshes it whenever the screen becomes visible. */
-export function useGroupOverview(): GroupOverviewQuery {
-  const services = useServices();
-  const { lifecycle } = services;
+export function useGroupOverview(): ServerQuery<GroupOverview> {
   const isPremium = useIsPremium();
-  const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(lifecycle.subscribe, lifecycle.isForeground);
-  const cacheQuery = useLocalQuery([GROUP_OVERVIEW_KEY], findCachedGroupOverview);
-  const { data, error, isFetching, refetch } = useQuery({
-    queryKey: [GROUP_OVERVIEW_KEY, isPremium],
-    queryFn: () => refreshGroupOverview(services, isPremium),
-    enabled: isOnline && isFocused && isForeground,
-    refetchInterval: REFRESH_INTERVAL_MS,
-    networkMode: 'always',
-    retry: false,
+  return useServerQuery(groupOverviewCache, services => fetchGroupOverview(services, isPremium), {
+    parameters: [isPremium],
+    refetchIntervalMs: REFRESH_INTERVAL_MS,
   });
-  return {
-    ...(data ?? cacheQuery.data),
-    isFetching: isFetching || cacheQuery.isPending,
-    error,
-    refetch,
-  };
 }

@@ -15,7 +15,7 @@ export function GroupRankingScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const overviewQuery = useGroupOverview();
-  const groupRanking = overviewQuery.rankings?.find(
+  const groupRanking = overviewQuery.data?.rankings?.find(
     ({ group }) => group.id === route.params.groupId,
   );
   const settingsButton = (

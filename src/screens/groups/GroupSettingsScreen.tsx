@@ -38,7 +38,7 @@ export function GroupSettingsScreen({
 }: StaticScreenProps<{ groupId: string }>): ReactElement {
   const { t } = useTranslation();
   const overviewQuery = useGroupOverview();
-  const groupRanking = overviewQuery.rankings?.find(
+  const groupRanking = overviewQuery.data?.rankings?.find(
     ({ group }) => group.id === route.params.groupId,
   );
   return (

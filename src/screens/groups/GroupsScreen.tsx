@@ -29,12 +29,14 @@ function UnlockedGroupsView(): ReactElement {
       header={
         <LargeAppBar
           title={t('common.tabs.groups')}
-          trailing={Boolean(overviewQuery.rankings?.length) && <IconButton {...createAction} />}
+          trailing={
+            Boolean(overviewQuery.data?.rankings?.length) && <IconButton {...createAction} />
+          }
         />
       }
     >
       <ScreenScroll>
-        <RankingsQueryView query={overviewQuery} data={overviewQuery.rankings}>
+        <RankingsQueryView query={overviewQuery} data={overviewQuery.data?.rankings}>
           {rankings => (
             <>
               <GroupList rankings={rankings} />

@@ -8,6 +8,7 @@ import { NotificationSection } from '../../components/Settings/NotificationSecti
 import { ProfileCard } from '../../components/Settings/ProfileCard';
 import { SettingsHeading } from '../../components/Settings/SettingsSection';
 import { StudySection } from '../../components/Settings/StudySection';
+import { SubscriptionCard } from '../../components/Settings/SubscriptionCard';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
         <StudySection />
         <DisplaySection />
         <SettingsHeading title={t('settings.account')} />
+        <SubscriptionCard />
         <AccountSection />
         <AboutSection />
       </ScreenScroll>
