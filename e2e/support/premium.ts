@@ -30,3 +30,9 @@ export function setBillingOutcome({ page }: AppDriver, outcome: string) {
     window.preview.billingScript.outcome = value;
   }, outcome);
 }
+
+/** Starts on Home. */
+export async function openPaywall(app: AppDriver) {
+  await app.press('Study plan');
+  await app.press('Unlock with Premium');
+}

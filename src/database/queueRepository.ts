@@ -2,6 +2,7 @@ import type { LocalDate } from '../domain/calendar';
 import type { SubjectId } from '../domain/catalog';
 import type { StudiedCard } from '../domain/finalReview';
 import type { NewCard } from '../domain/newCardOrder';
+import type { SubjectCardCounts } from '../domain/planProgress';
 import type { CardCounts } from '../domain/queue';
 import type { RetentionInput } from '../domain/retention';
 import type { Database } from './database';
@@ -16,25 +17,40 @@ export interface QueueCard extends NewCard {
 
 const QUEUE_CARD_COLUMNS = 'id, theory_id AS theoryId, subject_id AS subjectId';
 
+const CARD_COUNT_COLUMNS = `total(${DUE_CONDITION}) AS dueCount,
+  total(due_at < ?1) AS backlogCount,
+  total(due_at = date(?1, '+1 day')) AS dueTomorrowCount,
+  total(due_at IS NULL) AS unseenCount,
+  total(first_reviewed_on = ?1) AS introducedTodayCount,
+  total(scheduled_on = ?1 AND first_reviewed_on < ?1) AS rescheduledTodayCount,
+  total(is_weak) AS weakCount`;
+
 export async function getCardCounts(database: Database, today: LocalDate): Promise<CardCounts> {
   const [counts] = await database.selectRows<CardCounts>(
-    `SELECT total(${DUE_CONDITION}) AS dueCount,
-      total(due_at < ?1) AS backlogCount,
-      total(due_at = date(?1, '+1 day')) AS dueTomorrowCount,
-      total(due_at IS NULL) AS unseenCount,
-      total(first_reviewed_on = ?1) AS introducedTodayCount,
-      total(scheduled_on = ?1 AND first_reviewed_on < ?1) AS rescheduledTodayCount,
-      total(is_weak) AS weakCount
-    FROM active_cards WHERE NOT is_suspended`,
+    `SELECT ${CARD_COUNT_COLUMNS} FROM active_cards WHERE NOT is_suspended`,
     [today],
   );
   return counts;
 }
 
-/** Lists the most overdue first. */
-export function listDueCards(database: Database, today: LocalDate): Promise<QueueCard[]> {
+export function listSubjectCardCounts(
+  database: Database,
+  today: LocalDate,
+): Promise<SubjectCardCounts[]> {
   return database.selectRows(
-    `SELECT ${QUEUE_CARD_COLUMNS} FROM active_cards
+    `SELECT subject_id AS subjectId, count(due_at) AS seenCount, ${CARD_COUNT_COLUMNS}
+    FROM active_cards WHERE NOT is_suspended GROUP BY subject_id`,
+    [today],
+  );
+}
+
+/** Lists the most overdue first. */
+export function listDueCards(
+  database: Database,
+  today: LocalDate,
+): Promise<(QueueCard & { dueAt: LocalDate })[]> {
+  return database.selectRows(
+    `SELECT ${QUEUE_CARD_COLUMNS}, due_at AS dueAt FROM active_cards
     WHERE ${DUE_CONDITION} AND NOT is_suspended ORDER BY due_at, sort_index, id`,
     [today],
   );

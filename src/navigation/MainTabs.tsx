@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { FloatingTabBar } from '../components/FloatingTabBar';
+import { useStudyPlan } from '../hooks/queries/useStudyPlan';
 import { useCatalogSync } from '../hooks/useCatalogSync';
 import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -12,6 +13,8 @@ import { STATS_TABS } from './statsScreens';
 function MainTabsLayout({ children }: PropsWithChildren): ReactNode {
   useCatalogSync();
   useEntitlementRefresh();
+  // Home's queue follows the cached plan.
+  useStudyPlan();
   return children;
 }
 

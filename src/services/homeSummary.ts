@@ -4,12 +4,11 @@ import { countStreakDays, getTotals } from '../database/hourlyStatisticsReposito
 import { listRetentionGroups } from '../database/queueRepository';
 import type { AnswerTotals } from '../domain/answerTotals';
 import type { Language } from '../domain/catalog';
-import { countQueuedCards, limitQueueSize, type CardCounts, type QueueSize } from '../domain/queue';
-import type { Quota } from '../domain/quota';
+import { countQueuedCards, limitQueueSize, type QueueSize } from '../domain/queue';
 import { calculateMemoryStrength } from '../domain/retention';
 import { getFinalReview, type FinalReview } from './finalReview';
 import { getToday } from './localTime';
-import { getQueueStatus } from './reviewQueue';
+import { getQueueStatus, type QueueStatus } from './reviewQueue';
 import type { Services } from './services';
 import { getDailyTheory, type TheoryDetail } from './theories';
 
@@ -25,9 +24,7 @@ export interface RoutineProgress {
   isReviewDone: boolean;
 }
 
-export interface HomeSummary {
-  cardCounts: CardCounts;
-  quota: Quota;
+export interface HomeSummary extends QueueStatus {
   /** Cut to the remaining quota. */
   queueSize: QueueSize;
   finalReview: FinalReview | null;

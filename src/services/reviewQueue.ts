@@ -1,7 +1,13 @@
-import { getCardCounts, listDueCards, listNewCards } from '../database/queueRepository';
+import {
+  getCardCounts,
+  listDueCards,
+  listNewCards,
+  type QueueCard,
+} from '../database/queueRepository';
 import { listTheoryOutlines } from '../database/theoryRepository';
-import type { SubjectId } from '../domain/catalog';
+import type { SubjectId, TheoryOutline } from '../domain/catalog';
 import { selectNewCardIds } from '../domain/newCardOrder';
+import { selectPlannedDueCards, sumPlanCounts, type TargetProgress } from '../domain/planProgress';
 import {
   calculateQueueSize,
   EXTRA_CARD_COUNT,
@@ -13,48 +19,75 @@ import { getToday } from './localTime';
 import { getProfile } from './profile';
 import { getQuota } from './quota';
 import type { Services } from './services';
+import { findActivePlan } from './studyPlan';
 
 export interface QueueStatus {
   cardCounts: CardCounts;
   quota: Quota;
   /** Before the quota is applied. */
   queueSize: QueueSize;
+  /** Today's targets while a study plan is active. They determine `queueSize`. */
+  planTargets: TargetProgress[] | null;
 }
 
 export async function getQueueStatus(services: Services): Promise<QueueStatus> {
-  const [cardCounts, profile, quota] = await Promise.all([
+  const [cardCounts, profile, quota, plan] = await Promise.all([
     getCardCounts(services.database, getToday(services.clock)),
     getProfile(services),
     getQuota(services),
+    findActivePlan(services),
   ]);
-  return {
-    cardCounts,
-    quota,
-    queueSize: calculateQueueSize(cardCounts, profile.newCardsPerDay, quota.tier),
-  };
+  if (plan === null) {
+    const queueSize = calculateQueueSize(cardCounts, profile.newCardsPerDay, quota.tier);
+    return { cardCounts, quota, queueSize, planTargets: null };
+  }
+  const { dueCount, newCount } = sumPlanCounts(plan.todayTargets);
+  const queueSize = { dueCount, newCount, catchUpDayCount: null };
+  return { cardCounts, quota, queueSize, planTargets: plan.todayTargets };
 }
 
-/** Lists the next `limit` unseen cards in learning order, from `subjectId` alone if it is given. */
-export async function listNewCardIds(
+async function loadNewCardSelection(
   services: Services,
-  limit: number,
-  subjectId?: SubjectId,
-): Promise<string[]> {
-  if (limit === 0) {
-    return [];
-  }
-  const [allNewCards, theories, { preferredSubjectIds }] = await Promise.all([
+): Promise<{ newCards: QueueCard[]; theories: TheoryOutline[]; preferredSubjectIds: SubjectId[] }> {
+  const [newCards, theories, { preferredSubjectIds }] = await Promise.all([
     listNewCards(services.database),
     listTheoryOutlines(services.database),
     getProfile(services),
   ]);
-  const newCards = allNewCards.filter(card => !subjectId || card.subjectId === subjectId);
-  return selectNewCardIds({ newCards, theories, preferredSubjectIds, limit });
+  return { newCards, theories, preferredSubjectIds };
+}
+
+/** Lists the next `limit` unseen cards in learning order. */
+export async function listNewCardIds(services: Services, limit: number): Promise<string[]> {
+  return limit === 0 ? [] : selectNewCardIds({ ...(await loadNewCardSelection(services)), limit });
+}
+
+/** Lists what is left of `targets`: due cards, most overdue first, followed by new cards. */
+export async function listPlannedCardIds(
+  services: Services,
+  targets: TargetProgress[],
+): Promise<string[]> {
+  const today = getToday(services.clock);
+  const [dueCards, selection] = await Promise.all([
+    listDueCards(services.database, today),
+    loadNewCardSelection(services),
+  ]);
+  const newCardIds = targets.flatMap(({ subjectId, newCount }) =>
+    selectNewCardIds({
+      ...selection,
+      newCards: selection.newCards.filter(card => card.subjectId === subjectId),
+      limit: newCount,
+    }),
+  );
+  return [...selectPlannedDueCards(dueCards, targets, today).map(card => card.id), ...newCardIds];
 }
 
 /** Lists today's due cards, most overdue first, followed by today's new cards. */
 export async function listDailyCardIds(services: Services): Promise<string[]> {
-  const { queueSize } = await getQueueStatus(services);
+  const { queueSize, planTargets } = await getQueueStatus(services);
+  if (planTargets !== null) {
+    return listPlannedCardIds(services, planTargets);
+  }
   const [dueCards, newCardIds] = await Promise.all([
     listDueCards(services.database, getToday(services.clock)),
     listNewCardIds(services, queueSize.newCount),

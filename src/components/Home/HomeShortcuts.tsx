@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
 const SHORTCUTS = [
+  { routeName: 'StudyPlan', icon: CalendarDays, labelKey: 'home.memory.studyPlan' },
   { routeName: 'Report', icon: FileChartColumn, labelKey: 'home.memory.report' },
   { routeName: 'WeakCards', icon: Target, labelKey: 'home.memory.weakCards' },
 ] as const;

@@ -1,13 +1,14 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { countTargetCards, sumPlanCounts } from '../../domain/planProgress';
 import { countQueuedCards, estimateReviewMinutes } from '../../domain/queue';
-import { useFormatters } from '../../hooks/useFormatters';
 import type { HomeSummary } from '../../services/homeSummary';
 import { layout } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { HeroCount } from '../HeroCount';
 import { SurfaceCard } from '../SurfaceCard';
 import { HeroHeadline } from './HeroHeadline';
 import { QuotaLine } from './QuotaLine';
@@ -19,7 +20,6 @@ interface QueueHeroProps {
 
 export function QueueHero({ summary, onStartReview }: QueueHeroProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const { dueCount, newCount, catchUpDayCount } = summary.queueSize;
   const count = countQueuedCards(summary.queueSize);
   const isMixed = dueCount > 0 && newCount > 0;
@@ -27,6 +27,7 @@ export function QueueHero({ summary, onStartReview }: QueueHeroProps): ReactElem
     summary.quota.tier === 'free' && catchUpDayCount === null
       ? summary.cardCounts.dueCount - dueCount
       : 0;
+  const planCounts = summary.planTargets && sumPlanCounts(summary.planTargets);
   const notes = [
     isMixed && t('home.queue.breakdown', { dueCount, newCount }),
     beyondQuotaCount > 0 && t('home.queue.beyondQuota', { count: beyondQuotaCount }),
@@ -36,17 +37,23 @@ export function QueueHero({ summary, onStartReview }: QueueHeroProps): ReactElem
   return (
     <SurfaceCard variant="hero">
       <HeroHeadline artwork="deck">
-        <View accessible style={styles.count}>
-          <AppText variant="display" color="textOnInverse">
-            {formatNumber(count)}
-          </AppText>
-          <AppText variant="heading" color="textOnInverse">
-            {isMixed
+        <HeroCount
+          count={count}
+          unit={
+            isMixed
               ? t('home.queue.mixedUnit')
-              : t(dueCount > 0 ? 'home.queue.dueUnit' : 'home.queue.newUnit', { count })}
-          </AppText>
-        </View>
+              : t(dueCount > 0 ? 'home.queue.dueUnit' : 'home.queue.newUnit', { count })
+          }
+        />
       </HeroHeadline>
+      {planCounts && (
+        <AppText variant="footnote" weight="bold" color="accent">
+          {t('home.queue.planProgress', {
+            doneCount: planCounts.doneCount,
+            targetCount: countTargetCards(planCounts),
+          })}
+        </AppText>
+      )}
       {notes.length > 0 && (
         <AppText variant="footnote" color="textOnInverse">
           {notes.join(' ')}
@@ -70,7 +77,3 @@ export function QueueHero({ summary, onStartReview }: QueueHeroProps): ReactElem
     </SurfaceCard>
   );
 }
-
-const styles = StyleSheet.create({
-  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
-});

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,37 +8,27 @@ import { ErrorMessage } from '../../components/ErrorMessage';
 import { InlineBanner } from '../../components/InlineBanner';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { BenefitList } from '../../components/Premium/BenefitList';
 import { SubscriptionStatus } from '../../components/Premium/SubscriptionStatus';
 import { AppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
+import { ServerQueryBanner } from '../../components/ServerQueryBanner';
 import { useEntitlement } from '../../hooks/queries/useEntitlement';
+import { useCheckout } from '../../hooks/useCheckout';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { describeMissingPremium } from '../../i18n/billingDescriptions';
-import { describeError } from '../../i18n/errorDescriptions';
-import { restorePurchases } from '../../services/billing/purchases';
 import { useAccount } from '../../store/authStore';
 import { useIsPremium } from '../../store/learnerStore';
-import { showSnackbar } from '../../store/snackbarStore';
 
 function SubscriptionActions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isPremium = useIsPremium();
-  const { data: entitlement, error, isPending, mutate } = useAccountMutation(restorePurchases);
-  const startRestore = (): void =>
-    mutate(undefined, {
-      onSuccess: ({ tier }) => tier === 'premium' && showSnackbar(t('paywall.restored')),
-    });
+  const { errorMessage, hasSucceeded, pendingOperation, startRestore } = useCheckout();
   return (
     <>
-      {error && <ErrorMessage message={describeError(t, error)} />}
-      {entitlement?.tier === 'none' && !isPremium && (
-        <ErrorMessage message={describeMissingPremium(t, entitlement)} />
-      )}
+      {errorMessage !== null && <ErrorMessage message={errorMessage} />}
+      {hasSucceeded && <InlineBanner icon={Check} tone="success" message={t('paywall.restored')} />}
       <Button
         label={t(isPremium ? 'paywall.subscription.extend' : 'paywall.subscription.upgrade')}
         isDisabled={!isOnline}
@@ -49,7 +40,7 @@ function SubscriptionActions(): ReactElement {
         variant="text"
         label={t('paywall.subscription.restore')}
         isDisabled={!isOnline}
-        isPending={isPending}
+        isPending={pendingOperation === 'restore'}
         onPress={startRestore}
       />
     </>
@@ -61,18 +52,17 @@ export function SubscriptionScreen(): ReactElement {
   const navigation = useNavigation();
   const { status } = useAccount();
   const guestNotice = useIsPremium() ? 'addEmail' : 'signIn';
-  const { data: entitlement, error, isUnreachable } = useEntitlement();
+  const isFocused = useIsFocused();
+  const query = useEntitlement();
+  const entitlement = query.data;
   return (
     <ScreenContainer
       header={<AppBar title={t('paywall.subscription.title')} />}
-      footer={<SubscriptionActions />}
+      // A purchase or a sign-in on another screen makes the result of a restore obsolete.
+      footer={<SubscriptionActions key={String(isFocused)} />}
     >
       <ScreenScroll>
-        {isUnreachable ? (
-          <OfflineBanner message={t('paywall.subscription.offline')} />
-        ) : (
-          error && <InlineBanner tone="warning" message={describeError(t, error)} />
-        )}
+        <ServerQueryBanner query={query} offlineMessage={t('paywall.subscription.offline')} />
         <SubscriptionStatus endedAt={entitlement?.tier === 'none' ? entitlement.expiresAt : null} />
         {status === 'guest' && (
           <ListCard>

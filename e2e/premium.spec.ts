@@ -1,0 +1,67 @@
+import { ENDED_TRIAL } from './support/challenge';
+import { expect, test } from './support/fixtures';
+import { issueActivationCode, openPaywall, setBillingOutcome } from './support/premium';
+
+test.beforeEach(async ({ app }) => {
+  await app.launchOnboarded({ settings: ENDED_TRIAL });
+  await openPaywall(app);
+});
+
+test('the release billing refuses a wrong code, and lifts the quota for a valid one', async ({
+  app,
+  page,
+}) => {
+  const codeField = page.getByRole('textbox', { name: 'Activation code' });
+  await setBillingOutcome(app, 'activationCode');
+  await page.getByRole('radio', { name: 'Monthly' }).click();
+  await app.press('Subscribe · ₩4,900');
+  await app.press('Get a code');
+  await codeField.fill('AAAA-BBBB');
+  await app.press('Redeem code');
+  await expect(app.getText('We don’t recognize that code.')).toBeVisible();
+  expect(await page.evaluate(() => window.preview.operatingSystem.openedUrls)).toEqual([
+    'https://shop.chalkdeck.test/monthly',
+  ]);
+
+  await codeField.fill(` ${(await issueActivationCode()).toLowerCase()} `);
+  await codeField.press('Enter');
+
+  await expect(app.getText('Premium is active')).toBeVisible();
+  await page.reload();
+  await expect(app.getText('unlimited (Premium)')).toBeVisible();
+});
+
+test('a guest who buys is asked to add an email', async ({ app, page }) => {
+  await app.press('Subscribe · ₩39,000');
+  await app.press('Add an email');
+
+  await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
+});
+
+test('a failed, expired or cancelled purchase stays on the paywall', async ({ app, page }) => {
+  const expectedAlertsByOutcome = {
+    failed: ['The purchase didn’t go through. Please try again.'],
+    expired: ['That purchase has expired. Subscribe again to continue.'],
+    cancelled: [],
+  };
+  for (const [outcome, expectedAlerts] of Object.entries(expectedAlertsByOutcome)) {
+    await setBillingOutcome(app, outcome);
+    await app.press('Subscribe · ₩39,000');
+
+    await expect(page.getByRole('alert')).toHaveText(expectedAlerts);
+    await expect(app.getButton('Subscribe · ₩39,000')).toBeEnabled();
+  }
+});
+
+test('restoring without a purchase says so', async ({ app }) => {
+  await app.press('Restore');
+
+  await expect(app.getText('This account has no purchase.')).toBeVisible();
+});
+
+test('the paywall cannot subscribe offline', async ({ app }) => {
+  await app.setOnline(false);
+
+  await expect(app.getText('Connect to see prices and subscribe.')).toBeVisible();
+  await expect(app.getButton('Subscribe')).toBeDisabled();
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Checkout } from '../../hooks/useCheckout';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLanguage } from '../../hooks/useLanguage';
+import { formatPrice } from '../../i18n/billingDescriptions';
+import type { Product } from '../../types/billing';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ErrorMessage } from '../ErrorMessage';
+
+interface SubscribeButtonProps {
+  checkout: Checkout;
+  product: Product | undefined;
+}
+
+export function SubscribeButton({ checkout, product }: SubscribeButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isOnline = useIsOnline();
+  const price = product && formatPrice(product.priceMinorUnits, product.currency, language);
+  return (
+    <View style={styles.container}>
+      {checkout.errorMessage !== null && <ErrorMessage message={checkout.errorMessage} />}
+      <Button
+        label={price ? t('paywall.subscribeForPrice', { price }) : t('paywall.subscribe')}
+        isDisabled={!product || !isOnline || checkout.pendingOperation === 'restore'}
+        isPending={checkout.pendingOperation === 'purchase'}
+        onPress={() => product && checkout.startPurchase(product)}
+      />
+      {product && (
+        <AppText variant="labelSmall" weight="medium" color="textMuted" align="center">
+          {t('paywall.renewalNote', {
+            duration: t('paywall.duration', { count: product.durationDays }),
+          })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: 8 } });
