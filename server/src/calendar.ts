@@ -10,6 +10,11 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
+/** The Monday on or before `date`. */
+export function getWeekStart(date: string): string {
+  return addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+}
+
 export function getLocalDate(instant: Date, timeZone: string): string {
   // The Swedish short date format is ISO 8601.
   return instant.toLocaleDateString('sv-SE', { timeZone });

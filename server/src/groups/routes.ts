@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../http/route.js';
-import { dateSchema, textSchema } from '../http/schemas.js';
+import { textSchema } from '../http/schemas.js';
 import { limitFailures } from '../rateLimits/rateLimiter.js';
 import { joinGroup, leaveGroup } from './memberships.js';
 import {
@@ -12,7 +12,13 @@ import {
 } from './ownerActions.js';
 import { listGroups } from './queries.js';
 import { getRanking } from './ranking.js';
-import { groupNameSchema, groupParamsSchema, groupSchema, rankingSchema } from './schemas.js';
+import {
+  groupNameSchema,
+  groupParamsSchema,
+  groupSchema,
+  rankingQuerySchema,
+  rankingSchema,
+} from './schemas.js';
 
 export const groupRoutes = [
   defineRoute({
@@ -85,7 +91,7 @@ export const groupRoutes = [
     path: '/groups/{groupId}/ranking',
     access: 'premium',
     params: groupParamsSchema,
-    query: z.object({ weekStart: dateSchema.describe("The Monday of the caller's week.") }),
+    query: rankingQuerySchema,
     response: rankingSchema,
     errorCodes: ['not_found'],
     handleRequest({ session, params, query }, { database }) {

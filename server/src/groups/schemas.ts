@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getWeekStart } from '../calendar.js';
 import { countSchema, dateSchema, instantSchema, textSchema } from '../http/schemas.js';
 
 const MAX_NAME_LENGTH = 20;
@@ -18,6 +19,13 @@ export const groupNameSchema = z
   .meta({ id: 'GroupName' });
 
 export const groupParamsSchema = z.object({ groupId: z.guid() });
+
+/** Weeks that overlap would reveal each member's reviews on a single day. */
+export const rankingQuerySchema = z.object({
+  weekStart: dateSchema
+    .pipe(z.string().refine(date => date === getWeekStart(date), 'Expected a Monday'))
+    .describe("The Monday of the caller's week."),
+});
 
 export const groupSchema = z
   .object({

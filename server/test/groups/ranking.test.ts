@@ -75,6 +75,18 @@ test('counts self-graded logs that are not voided, from Monday to Sunday by loca
   expect((await getRanking(user, await createGroup(user))).totalReviews).toBe(2);
 });
 
+test("refuses a weekStart that is not a Monday, which would reveal members' daily counts", async () => {
+  const user = await createMember('Owl27', 0);
+  const group = await createGroup(user);
+
+  const response = await user.api.get(`/groups/${group.id}/ranking?weekStart=2027-03-02`);
+
+  expect(response.body).toEqual({
+    code: 'invalid_request',
+    message: 'query.weekStart: Expected a Monday',
+  });
+});
+
 test('the mastered percentage covers active catalog cards with an interval of 21 days or more', async () => {
   const cards = [
     buildCard('mastered'),
