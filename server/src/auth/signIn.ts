@@ -79,7 +79,7 @@ export async function signInWithIdentity(
     const account = await resolveAccount(transaction, identity, session, clock.getNow());
     return {
       ...account,
-      profileRecords: await listRecords(transaction, account.userId, 'profile'),
+      profileRecords: await listRecords(transaction, account.userId, ['profile']),
     };
   });
 }

@@ -4,6 +4,7 @@ import { addDays } from '../calendar.js';
 import { SUBJECT_IDS } from '../catalog/schemas.js';
 import { getFirstRow, type Queryable } from '../database/connection.js';
 import { listRecords } from '../sync/records.js';
+import type { SyncRecord } from '../sync/recordSchemas.js';
 import type { PlannerInput } from './planner.js';
 import type { AnswerTotals, PlannerCard } from './subjectProgress.js';
 
@@ -42,16 +43,18 @@ export async function listCatalogCards(database: Queryable): Promise<CardSummary
   );
 }
 
-async function listOwnCards(database: Queryable, userId: string): Promise<CardSummary[]> {
-  return (await listRecords(database, userId, 'ownCard')).flatMap(({ key, value }) => {
-    const { data } = ownCardSchema.safeParse(value);
-    return data ? [{ id: key, subjectId: data.subjectId, priority: OWN_CARD_PRIORITY }] : [];
-  });
+function listOwnCards(records: SyncRecord[]): CardSummary[] {
+  return records
+    .filter(({ kind }) => kind === 'ownCard')
+    .flatMap(({ key, value }) => {
+      const { data } = ownCardSchema.safeParse(value);
+      return data ? [{ id: key, subjectId: data.subjectId, priority: OWN_CARD_PRIORITY }] : [];
+    });
 }
 
-async function getSuspendedCardIds(database: Queryable, userId: string): Promise<Set<string>> {
-  const suspensions = await listRecords(database, userId, 'suspension');
-  return new Set(suspensions.filter(({ value }) => value === true).map(({ key }) => key));
+function getSuspendedCardIds(records: SyncRecord[]): Set<string> {
+  const suspensions = records.filter(({ kind, value }) => kind === 'suspension' && value === true);
+  return new Set(suspensions.map(({ key }) => key));
 }
 
 async function listSchedules(database: Queryable, userId: string): Promise<CardSchedule[]> {
@@ -102,13 +105,15 @@ async function listAnswerTotals(
   const totalsByCardId = indexByCardId(rows);
   const totalsBySubject = new Map<string, AnswerTotals>();
   for (const { id, subjectId } of cards) {
+    const cardTotals = totalsByCardId.get(id);
+    if (!cardTotals) continue;
     const totals = totalsBySubject.get(subjectId) ?? {
       subjectId,
       attemptCount: 0,
       correctCount: 0,
     };
-    totals.attemptCount += totalsByCardId.get(id)?.attemptCount ?? 0;
-    totals.correctCount += totalsByCardId.get(id)?.correctCount ?? 0;
+    totals.attemptCount += cardTotals.attemptCount;
+    totals.correctCount += cardTotals.correctCount;
     totalsBySubject.set(subjectId, totals);
   }
   return [...totalsBySubject.values()];
@@ -124,8 +129,9 @@ export async function loadLearnerData(
   today: string,
   catalogCards: CardSummary[],
 ): Promise<Pick<PlannerInput, 'cards' | 'answerTotals'>> {
-  const allCards = [...catalogCards, ...(await listOwnCards(database, userId))];
-  const suspendedCardIds = await getSuspendedCardIds(database, userId);
+  const records = await listRecords(database, userId, ['ownCard', 'suspension']);
+  const allCards = [...catalogCards, ...listOwnCards(records)];
+  const suspendedCardIds = getSuspendedCardIds(records);
   const schedules = indexByCardId(await listSchedules(database, userId));
   const activities = indexByCardId(await listTodayActivity(database, userId, today));
   const cards = allCards

@@ -1,11 +1,11 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { lockUser } from '../auth/users.js';
-import { getLocalDate } from '../calendar.js';
+import { addDays, getLocalDate } from '../calendar.js';
 import type { Queryable } from '../database/connection.js';
 import { isConnectionError } from '../database/errors.js';
 import type { Dependencies } from '../dependencies.js';
 import { entitlements } from '../entitlements/tables.js';
-import { profileSchema } from '../sync/profile.js';
+import { timeZoneSchema } from '../sync/profile.js';
 import { records } from '../sync/tables.js';
 import { generateStudyPlan } from './generation.js';
 import { listCatalogCards, type CardSummary } from './learnerData.js';
@@ -19,7 +19,12 @@ interface OutdatedPlan {
   today: string;
 }
 
-/** The premium users' plans that start before today in the profile's time zone. */
+/** Tomorrow can be a traveller's date. A later start comes from a phone with a wrong clock. */
+function isOutdated(startDate: string, today: string): boolean {
+  return startDate < today || startDate > addDays(today, 1);
+}
+
+/** The premium users' plans that are outdated in the profile's time zone. */
 async function listOutdatedPlans(database: Queryable, now: Date): Promise<OutdatedPlan[]> {
   const cohorts = await database
     .select({
@@ -40,11 +45,8 @@ async function listOutdatedPlans(database: Queryable, now: Date): Promise<Outdat
     .where(gt(entitlements.expiresAt, now))
     .groupBy(records.valueJson, studyPlans.startDate);
   return cohorts.flatMap(({ timeZoneJson, startDate, userIds }) => {
-    const today = getLocalDate(
-      now,
-      profileSchema.shape.timeZone.parse(JSON.parse(timeZoneJson ?? 'null')),
-    );
-    return startDate < today ? userIds.map(userId => ({ userId, today })) : [];
+    const today = getLocalDate(now, timeZoneSchema.parse(JSON.parse(timeZoneJson ?? 'null')));
+    return isOutdated(startDate, today) ? userIds.map(userId => ({ userId, today })) : [];
   });
 }
 
@@ -56,8 +58,11 @@ async function refreshPlan(
 ): Promise<boolean> {
   return database.transaction(async transaction => {
     await lockUser(transaction, userId);
-    const isOutdated = and(eq(studyPlans.userId, userId), lt(studyPlans.startDate, today));
-    if ((await transaction.$count(studyPlans, isOutdated)) === 0) {
+    const [storedPlan] = await transaction
+      .select({ startDate: studyPlans.startDate })
+      .from(studyPlans)
+      .where(eq(studyPlans.userId, userId));
+    if (!storedPlan || !isOutdated(storedPlan.startDate, today)) {
       return false;
     }
     const plan = await generateStudyPlan(transaction, {

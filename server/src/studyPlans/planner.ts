@@ -34,7 +34,7 @@ export interface PlannerInput {
   previousPlan?: Pick<StudyPlan, 'startDate' | 'examDate' | 'finalReviewStartDate'>;
 }
 
-export type CalculatedPlan = Omit<StudyPlan, 'generatedAt' | 'trigger'>;
+type CalculatedPlan = Omit<StudyPlan, 'generatedAt' | 'trigger'>;
 
 /**
  * A fifth of the time left recedes every night and would never arrive. So the previous plan's date

@@ -27,7 +27,7 @@ function addCount(counts: CountsByReps, reps: number, count: number): void {
  */
 export class ReviewForecast {
   private readonly followUpsByDay: (CountsByReps | undefined)[] = [];
-  private pendingCounts = createCounts();
+  private readonly pendingCounts = createCounts();
   private roundingError = 0;
 
   /** Adds a card that its real schedule makes due. */
@@ -46,13 +46,15 @@ export class ReviewForecast {
   }
 
   recordStudy(dayIndex: number, reviewedFraction: number, newCount: number): void {
-    const studiedCounts = this.pendingCounts.map(count => count * reviewedFraction);
-    this.pendingCounts = this.pendingCounts.map(count => count * (1 - reviewedFraction));
-    addCount(studiedCounts, 0, newCount);
-    studiedCounts.forEach((count, reps) =>
-      this.addFollowUps(dayIndex, reps + 1, count * ASSUMED_RECALL_RATE),
-    );
-    this.addFollowUps(dayIndex, 0, sumValues(studiedCounts) * (1 - ASSUMED_RECALL_RATE));
+    let studiedTotal = 0;
+    for (let reps = 0; reps <= MAX_REPS; reps += 1) {
+      const pendingCount = this.pendingCounts[reps] ?? 0;
+      const studiedCount = pendingCount * reviewedFraction + (reps === 0 ? newCount : 0);
+      this.pendingCounts[reps] = pendingCount * (1 - reviewedFraction);
+      this.addFollowUps(dayIndex, reps + 1, studiedCount * ASSUMED_RECALL_RATE);
+      studiedTotal += studiedCount;
+    }
+    this.addFollowUps(dayIndex, 0, studiedTotal * (1 - ASSUMED_RECALL_RATE));
   }
 
   private addFollowUps(dayIndex: number, reps: number, count: number): void {

@@ -18,7 +18,7 @@ export interface Timeline {
   listedDayCount: number;
 }
 
-export interface Strategy {
+interface Strategy {
   /** New cards as a multiple of the even pace to the deadline. Above 1, they are front-loaded. */
   paceFactor: number;
   isPriorityFirst: boolean;

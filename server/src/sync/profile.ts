@@ -18,13 +18,15 @@ export const profileSchema = z.object({
     .nullable()
     .catch(null),
   examDate: dateSchema.nullable().catch(null),
-  timeZone: z.string().refine(isTimeZone).catch(EXAM_TIME_ZONE),
 });
 
-export type Profile = z.infer<typeof profileSchema>;
+/** Apart from the other fields, because only the nightly job reads it and the check is slow. */
+export const timeZoneSchema = z.string().refine(isTimeZone).catch(EXAM_TIME_ZONE);
+
+type Profile = z.infer<typeof profileSchema>;
 
 export async function getProfile(database: Queryable, userId: string): Promise<Profile> {
-  const profileRecords = await listRecords(database, userId, 'profile');
+  const profileRecords = await listRecords(database, userId, ['profile']);
   return profileSchema.parse(
     Object.fromEntries(profileRecords.map(({ key, value }) => [key, value])),
   );

@@ -82,12 +82,12 @@ export async function getRecordPage(
 export async function listRecords(
   database: Queryable,
   userId: string,
-  kind: RecordKind,
+  kinds: RecordKind[],
 ): Promise<SyncRecord[]> {
   const rows = await database
     .select()
     .from(records)
-    .where(and(eq(records.userId, userId), eq(records.kind, kind)))
+    .where(and(eq(records.userId, userId), inArray(records.kind, kinds)))
     .orderBy(records.kind, records.key);
   return rows.map(parseRow);
 }

@@ -66,3 +66,18 @@ test('ends a plan on the exam date', async () => {
 
   expect(await getPlan(user)).toBeNull();
 });
+
+test.each([
+  ['2027-03-02', '2027-03-02'],
+  ['2027-09-01', '2027-03-01'],
+])(
+  'on March 1, a plan from a phone whose date is %s starts on %s',
+  async (today, expectedStartDate) => {
+    const user = await createUserWithPlan();
+    await user.api.post('/study-plan').send({ today }).expect(200);
+
+    await refreshPlansAt('2027-03-01T00:15:00.000Z');
+
+    expect((await getPlan(user)).startDate).toBe(expectedStartDate);
+  },
+);
