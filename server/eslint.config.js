@@ -16,6 +16,8 @@ export default defineConfig(
       '@typescript-eslint/no-misused-promises': 'error',
     },
   },
+  // tsconfig.browser.json checks the names in these files.
+  { files: ['src/admin/static/*.js'], rules: { 'no-undef': 'off' } },
   {
     files: ['src/**/*.ts'],
     rules: {

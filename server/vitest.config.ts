@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/helpers/globalSetup.ts',
-    // No module holds state and each file has its own database, so workers can reuse loaded modules.
+    // No server module holds state, so a worker can reuse its loaded modules and its databases.
     isolate: false,
     maxWorkers: 2,
     testTimeout: 60_000,

@@ -10,11 +10,11 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runMaintenanceStatement(statement: string): Promise<void> {
+async function runMaintenanceStatement(statement: string): Promise<pg.QueryResult> {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   await client.connect();
   try {
-    await client.query(statement);
+    return await client.query(statement);
   } finally {
     await client.end();
   }
@@ -28,6 +28,11 @@ export async function createDatabase(
     `CREATE DATABASE ${pg.escapeIdentifier(databaseName)}
      TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
   );
+}
+
+export async function listDatabaseNames(): Promise<string[]> {
+  const { rows } = await runMaintenanceStatement('SELECT datname FROM pg_database');
+  return rows.map(row => row.datname);
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { simpleParser } from 'mailparser';
+import type { Readable } from 'node:stream';
 import { SMTPServer } from 'smtp-server';
 import { z } from 'zod';
 
@@ -19,6 +19,12 @@ export interface Inbox {
   close(): Promise<void>;
 }
 
+async function parseMessage(stream: Readable): Promise<{ subject?: string; text?: string }> {
+  // Imported on first use, because loading it is a noticeable part of the start-up time.
+  const { simpleParser } = await import('mailparser');
+  return simpleParser(stream);
+}
+
 /** An SMTP server on loopback that keeps messages in memory and delivers none. */
 export async function startInbox(): Promise<Inbox> {
   const messages: Inbox['messages'] = [];
@@ -26,7 +32,7 @@ export async function startInbox(): Promise<Inbox> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
+      parseMessage(stream).then(({ subject = '', text = '' }) => {
         messages.unshift({
           to: session.envelope.rcptTo.map(recipient => recipient.address).join(', '),
           subject,

@@ -27,10 +27,10 @@ try {
   );
   process.exit(1);
 }
-await migrateDatabase(DATABASE_URL);
 
 const inbox = await startInbox();
 const dependencies = createDevDependencies(DATABASE_URL, inbox.smtpUrl);
+await migrateDatabase(dependencies.database);
 await seedSampleProducts(dependencies.database);
 await seedAdmin(dependencies);
 const jobScheduler = await startJobScheduler(dependencies);

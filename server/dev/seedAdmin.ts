@@ -1,9 +1,5 @@
 import { findEditor, saveEditor } from '../src/admin/editors/editors.js';
-import {
-  describeCommandError,
-  runCommand,
-  type CommandDependencies,
-} from '../src/admin/runCommand.js';
+import { describeCommandError, runCommand, type CommandDependencies } from '../src/runCommand.js';
 
 export const TEST_EDITOR = { email: 'editor@chalkdeck.test', password: 'chalkdeck-editor' };
 

@@ -18,13 +18,13 @@ export interface ServerProcess {
   stop(signal: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Runs the production entry on a free loopback port, for fault tests and benchmarks. */
+/** Runs a build of src/main.ts on a free loopback port, for fault tests and benchmarks. */
 export function startServerProcess(
+  entryPath: string,
   databaseUrl: string,
   smtpUrl: string,
-  nodeArguments = ['--import', 'tsx', 'src/main.ts'],
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, nodeArguments, {
+  const child = spawn(process.execPath, [entryPath], {
     cwd: new URL('..', import.meta.url),
     env: {
       ...process.env,

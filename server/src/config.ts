@@ -26,7 +26,7 @@ export interface AppConfig {
   trustedProxyCount: number;
 }
 
-export interface Config extends AppConfig {
+interface Config extends AppConfig {
   databaseUrl: string;
   smtpUrl: string;
   mailFrom: string;

@@ -1,6 +1,7 @@
 import supertest from 'supertest';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, inject, onTestFinished, test, vi } from 'vitest';
 import { startServerProcess } from '../dev/serverProcess.js';
+import { createSmtpMailer } from '../src/mail/mailer.js';
 import { buildLogs, downloadLogs, uploadLogs } from './helpers/syncData.js';
 import { startTcpProxy } from './helpers/tcpProxy.js';
 import { createIsolatedServer, useTestServer } from './helpers/testServer.js';
@@ -14,7 +15,7 @@ async function startProcess({
   databaseUrl = server.databaseUrl,
   smtpUrl = server.inbox.smtpUrl,
 } = {}) {
-  const serverProcess = await startServerProcess(databaseUrl, smtpUrl);
+  const serverProcess = await startServerProcess(inject('serverBundlePath'), databaseUrl, smtpUrl);
   onTestFinished(() => serverProcess.stop('SIGKILL'));
   return { ...serverProcess, api: supertest(serverProcess.url) };
 }
@@ -160,6 +161,21 @@ test('an SMTP outage answers 503, keeps the previous code valid and ends without
     .post('/auth/email/verify')
     .send({ email, code: server.inbox.messages[0].code })
     .expect(200);
+  expect((await requestCode()).status).toBe(204);
+});
+
+test("retries during an SMTP outage do not use up the address's rate limit", async () => {
+  const proxy = await startTcpProxy(server.inbox.smtpUrl);
+  const { api } = await createIsolatedServer({
+    mailer: createSmtpMailer(proxy.url, 'no-reply@chalkdeck.test'),
+  });
+  const email = generateEmail();
+  const requestCode = () => api.post('/auth/email/request').send({ email });
+  proxy.startOutage();
+  await Promise.all(Array.from({ length: 5 }, () => requestCode().expect(503)));
+
+  proxy.endOutage();
+
   expect((await requestCode()).status).toBe(204);
 });
 

@@ -1,12 +1,12 @@
 import express, { Router } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
+import { STATIC_DIRECTORY } from '../paths.js';
 import { createCodesRouter } from './codes/routes.js';
 import { createSignInRouter, requireEditor } from './editors/routes.js';
 import { renderErrorPage } from './http/errorPage.js';
 import { storeLanguageChoice } from './http/language.js';
 import { loadPageLocals } from './http/pageLocals.js';
-import { STATIC_DIRECTORY } from './http/render.js';
 import { createSessionMiddleware, verifyCsrfToken } from './http/session.js';
 import { createBrowseRouter } from './items/browseRoutes.js';
 import { createEditRouter } from './items/editRoutes.js';

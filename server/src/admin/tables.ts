@@ -1,6 +1,17 @@
-import { index, json, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  json,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { CatalogItem, ItemKind } from '../catalog/items.js';
 import { activationCodeBatches } from '../entitlements/tables.js';
-import type { ImportPlan } from './spreadsheet/planImport.js';
+import type { ImportSummary } from './spreadsheet/pendingImports.js';
 
 export const editors = pgTable('editors', {
   email: text().primaryKey(),
@@ -29,8 +40,27 @@ export const pendingImports = pgTable('pending_imports', {
     .references(() => editors.email, { onDelete: 'cascade' }),
   fileName: text().notNull(),
   // Unlike jsonb, json accepts the invalid characters that the plan's errors quote.
-  plan: json().$type<ImportPlan>().notNull(),
+  plan: json().$type<ImportSummary>().notNull(),
 });
+
+export const pendingImportChanges = pgTable(
+  'pending_import_changes',
+  {
+    importId: uuid()
+      .notNull()
+      .references(() => pendingImports.id, { onDelete: 'cascade' }),
+    /** The order of the file's rows. */
+    sequence: integer().notNull(),
+    location: text().notNull(),
+    kind: text().$type<ItemKind>().notNull(),
+    id: text().notNull(),
+    theoryId: text().notNull(),
+    content: jsonb().$type<CatalogItem['content']>().notNull(),
+    /** What the preview shows as the old text. Null for a new item. */
+    previousContent: jsonb().$type<CatalogItem['content']>(),
+  },
+  table => [primaryKey({ columns: [table.importId, table.sequence] })],
+);
 
 /** A batch's codes between issue and download. Afterwards only their hashes remain. */
 export const pendingCodeDownloads = pgTable('pending_code_downloads', {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../http/route.js';
-import { consumeRateLimit, limitFailures } from '../rateLimits/rateLimiter.js';
+import { consumeRateLimit, limitFailures, reserveRateLimits } from '../rateLimits/rateLimiter.js';
 import { verifyAppleToken } from './apple.js';
 import { consumeEmailCode, sendEmailCode } from './emailCodes.js';
 import {
@@ -43,9 +43,17 @@ export const authRoutes = [
     errorCodes: ['rate_limited', 'mail_unavailable'],
     async handleRequest({ body, clientAddress }, dependencies) {
       await consumeRateLimit(dependencies, 'emailRequestsPerClient', clientAddress);
-      await consumeRateLimit(dependencies, 'emailRequestsPerAddress', body.email);
-      await consumeRateLimit(dependencies, 'dailyEmailRequestsPerAddress', body.email);
-      await sendEmailCode(dependencies, body.email, body.language ?? 'en');
+      const refundLimits = await reserveRateLimits(dependencies, {
+        emailRequestsPerAddress: body.email,
+        dailyEmailRequestsPerAddress: body.email,
+      });
+      try {
+        await sendEmailCode(dependencies, body.email, body.language ?? 'en');
+      } catch (error) {
+        // Retries during an SMTP outage must not lock the address out after it ends.
+        await refundLimits();
+        throw error;
+      }
     },
   }),
   defineRoute({

@@ -14,8 +14,7 @@ export interface Session {
   token: string;
 }
 
-export type TokenStatus =
-  { kind: 'valid'; session: Session } | { kind: 'unknown' | 'accountDeleted' };
+type TokenStatus = { kind: 'valid'; session: Session } | { kind: 'unknown' | 'accountDeleted' };
 
 /** Returns the new session's bearer token. */
 export async function createSession(

@@ -6,7 +6,7 @@ import type { Queryable } from '../database/connection.js';
 import type { CardReport } from './schemas.js';
 import { cardReports } from './tables.js';
 
-export type InboxReport = typeof cardReports.$inferSelect & { card: CardItem | null };
+type InboxReport = typeof cardReports.$inferSelect & { card: CardItem | null };
 
 export async function storeCardReport(
   database: Queryable,

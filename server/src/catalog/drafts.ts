@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { getFirstRow, type Queryable } from '../database/connection.js';
 import type { CatalogItem } from './items.js';
 import { catalogDrafts } from './tables.js';
@@ -14,13 +14,20 @@ export async function deleteRedundantDrafts(transaction: Queryable): Promise<voi
     )`);
 }
 
-export async function saveDrafts(transaction: Queryable, items: CatalogItem[]): Promise<void> {
+/** `selection` gives each draft's kind, id, theory id and content. */
+export async function upsertDrafts(transaction: Queryable, selection: SQL): Promise<void> {
   await transaction.execute(sql`
-    INSERT INTO catalog_drafts (kind, id, theory_id, content)
-    SELECT item ->> 'kind', item #>> '{content,id}', item ->> 'theoryId', item -> 'content'
-    FROM jsonb_array_elements(${JSON.stringify(items)}::jsonb) AS item
+    INSERT INTO catalog_drafts (kind, id, theory_id, content) ${selection}
     ON CONFLICT (kind, id) DO UPDATE SET content = excluded.content`);
   await deleteRedundantDrafts(transaction);
+}
+
+export function saveDrafts(transaction: Queryable, items: CatalogItem[]): Promise<void> {
+  return upsertDrafts(
+    transaction,
+    sql`SELECT item ->> 'kind', item #>> '{content,id}', item ->> 'theoryId', item -> 'content'
+      FROM jsonb_array_elements(${JSON.stringify(items)}::jsonb) AS item`,
+  );
 }
 
 /**

@@ -8,7 +8,7 @@ import { listPublishedTheories } from './publishedCatalog.js';
 import type { Manifest, Theory } from './schemas.js';
 import { cards, catalogPublications, theories } from './tables.js';
 
-export interface BundleImportResult {
+interface BundleImportResult {
   /** True when a newer bundle was imported earlier, as after a deployment's rollback. */
   isOutdated: boolean;
   version: number;

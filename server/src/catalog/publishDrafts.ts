@@ -7,7 +7,7 @@ import { LANGUAGES } from './schemas.js';
 import { catalogDrafts } from './tables.js';
 import { listEntries, listTheories } from './workingCatalog.js';
 
-export interface PublishRequest {
+interface PublishRequest {
   /** The result of getDraftsRevision when the editor reviewed the changes. */
   draftsRevision: string;
   editorEmail: string;

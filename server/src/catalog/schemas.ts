@@ -71,7 +71,7 @@ function createTranslationsSchema<Text extends z.ZodType>(text: Text): Translati
 // The prefix "own-" identifies the cards that learners write in the app.
 const ID_PATTERN = /^(?!own(-|$))[a-z0-9]+(-[a-z0-9]+)*$/;
 const theoryIdSchema = z.string().min(1).max(80).regex(ID_PATTERN);
-export const cardIdSchema = z.string().min(1).max(100).regex(ID_PATTERN);
+const cardIdSchema = z.string().min(1).max(100).regex(ID_PATTERN);
 const levelSchema = z.int().min(1).max(3);
 const versionSchema = z.int().min(1).max(MAX_CATALOG_VERSION);
 const isRetiredSchema = z.literal(true).optional();

@@ -97,6 +97,13 @@ export async function listEntries(
   });
 }
 
+/** The whole catalog, in the order of its ids. */
+export async function listItems(database: Queryable): Promise<CatalogItem[]> {
+  const { kind, id, theoryId, content } = workingItems;
+  const rows = await database.select({ kind, theoryId, content }).from(workingItems).orderBy(id);
+  return rows as CatalogItem[];
+}
+
 export async function findEntry(
   database: Queryable,
   kind: ItemKind,

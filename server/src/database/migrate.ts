@@ -1,18 +1,16 @@
-import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import pg from 'pg';
+import { MIGRATIONS_DIRECTORY } from '../paths.js';
+import type { Database } from './connection.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
-
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
+export async function migrateDatabase(database: Database): Promise<void> {
+  const client = await database.$client.connect();
   try {
-    // Serializes concurrent deployments. Closing the connection releases the lock.
+    // Serializes concurrent deployments.
     await client.query("SELECT pg_advisory_lock(hashtext('migrations'))");
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
   } finally {
-    await client.end();
+    // Closes the connection, which releases the lock.
+    client.release(true);
   }
 }

@@ -22,7 +22,7 @@ export interface CodeBatchRequest {
   codeCount: number;
 }
 
-export interface IssuedCodeBatch {
+interface IssuedCodeBatch {
   batchId: string;
   /** Available only here: the database stores hashes. */
   codes: string[];

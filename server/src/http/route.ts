@@ -13,7 +13,7 @@ interface SessionByAccessLevel {
 
 export type AccessLevel = keyof SessionByAccessLevel;
 
-export interface RouteRequest<Access extends AccessLevel, Params, Query, Body> {
+interface RouteRequest<Access extends AccessLevel, Params, Query, Body> {
   session: SessionByAccessLevel[Access];
   params: Params;
   query: Query;

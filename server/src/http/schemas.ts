@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate. */
-export function isStorableText(text: string): boolean {
+function isStorableText(text: string): boolean {
   return !text.includes('\0') && text.isWellFormed();
 }
 

@@ -6,7 +6,7 @@ import type { AddressInfo } from 'node:net';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const DRAIN_TIMEOUT_MS = 15_000;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Refuses new connections and waits for the requests in progress. */
   close(): Promise<void>;

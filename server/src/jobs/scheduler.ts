@@ -18,7 +18,7 @@ const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'purge-expired-rows', cron: '7 * * * *', runJob: purgeExpiredRows },
 ];
 
-export interface JobScheduler {
+interface JobScheduler {
   stop(): Promise<void>;
 }
 

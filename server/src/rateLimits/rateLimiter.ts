@@ -42,24 +42,37 @@ export async function consumeRateLimit(
   }
 }
 
-/**
- * Counts `runAttempt` against each limit only if it throws. The count is taken first and returned
- * on success, so that concurrent attempts cannot exceed a limit.
- */
-export async function limitFailures<Result>(
+type KeysByLimit = Partial<Record<RateLimitName, string>>;
+
+/** Counts one use of each limit. Returns a function that refunds them. */
+export async function reserveRateLimits(
   dependencies: Dependencies,
-  keysByLimit: Partial<Record<RateLimitName, string>>,
-  runAttempt: () => Promise<Result>,
-): Promise<Result> {
+  keysByLimit: KeysByLimit,
+): Promise<() => Promise<void>> {
   const entries = Object.entries(keysByLimit) as [RateLimitName, string][];
   for (const [name, key] of entries) {
     await consumeRateLimit(dependencies, name, key);
   }
+  return async () => {
+    for (const [name, key] of entries) {
+      await createLimiter(dependencies, name).reward(
+        hashWithSecret(dependencies.config.hashSecret, key),
+      );
+    }
+  };
+}
+
+/**
+ * Counts `runAttempt` against each limit only if it throws. The count is taken first and refunded
+ * on success, so that concurrent attempts cannot exceed a limit.
+ */
+export async function limitFailures<Result>(
+  dependencies: Dependencies,
+  keysByLimit: KeysByLimit,
+  runAttempt: () => Promise<Result>,
+): Promise<Result> {
+  const refundLimits = await reserveRateLimits(dependencies, keysByLimit);
   const result = await runAttempt();
-  for (const [name, key] of entries) {
-    await createLimiter(dependencies, name).reward(
-      hashWithSecret(dependencies.config.hashSecret, key),
-    );
-  }
+  await refundLimits();
   return result;
 }

@@ -4,7 +4,7 @@ import { createBoundedArraySchema } from '../http/schemas.js';
 
 export const MAX_BATCH_SIZE = 500;
 
-export interface ValidatedBatch<Input, Item> {
+interface ValidatedBatch<Input, Item> {
   validItems: Item[];
   rejections: { input: Input; message: string }[];
 }
@@ -17,7 +17,7 @@ export function createBatchSchema<Input>(
   identitySchema: z.ZodType<Input>,
   componentName: string,
 ): z.ZodType<Input[]> {
-  return createBoundedArraySchema(identitySchema, MAX_BATCH_SIZE).meta({
+  return createBoundedArraySchema(z.compile(identitySchema), MAX_BATCH_SIZE).meta({
     type: 'array',
     maxItems: MAX_BATCH_SIZE,
     items: { $ref: `#/components/schemas/${componentName}` },

@@ -24,6 +24,9 @@ import {
 
 const MEBIBYTE = 1024 * 1024;
 
+// Validation is the largest part of an upload's processor time.
+const compiledLogSchema = z.compile(reviewLogSchema);
+
 export const syncRoutes = [
   defineRoute({
     operationId: 'uploadLogs',
@@ -35,7 +38,7 @@ export const syncRoutes = [
     maxBodyBytes: MEBIBYTE,
     response: logUploadResultSchema,
     async handleRequest({ session, body }, { database }) {
-      const { validItems, rejections } = validateBatch(body.logs, reviewLogSchema, 'log');
+      const { validItems, rejections } = validateBatch(body.logs, compiledLogSchema, 'log');
       const syncEpoch = await getSyncEpoch(database);
       await storeLogs(database, session.userId, validItems);
       return {

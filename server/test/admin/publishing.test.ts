@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createAdminSite, getPageText, publishChanges, submitPage } from '../helpers/adminSite.js';
 import { downloadCatalog } from '../helpers/catalogData.js';
 
@@ -67,7 +67,12 @@ test('two simultaneous submissions publish one version', async () => {
 
 test('a failure after the cards are written publishes nothing and keeps the drafts', async () => {
   const { server, editor } = await createSiteWithDraft();
-  await server.database.execute('ALTER TABLE catalog_publications ADD CHECK (version < 2)');
+  await server.database.execute(
+    'ALTER TABLE catalog_publications ADD CONSTRAINT version_limit CHECK (version < 2)',
+  );
+  onTestFinished(() =>
+    server.database.execute('ALTER TABLE catalog_publications DROP CONSTRAINT version_limit'),
+  );
 
   const page = await publishChanges(editor);
 

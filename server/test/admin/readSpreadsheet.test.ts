@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { readSpreadsheet } from '../../src/admin/spreadsheet/readSpreadsheet.js';
 
@@ -60,12 +61,24 @@ test('reads each sheet of a workbook that has a header', async () => {
   });
 });
 
+test('refuses a workbook that inflates to over 80 MB', async () => {
+  const entries = {
+    ...unzipSync(readFixture('three-sheets.xlsx')),
+    'xl/padding.xml': new Uint8Array(80 * 1024 * 1024),
+  };
+
+  const reading = readContent(Buffer.from(zipSync(entries, { level: 1 })), 'notes.xlsx');
+
+  await expect(reading).rejects.toMatchObject({ code: 'workbookTooLarge' });
+});
+
 test('accepts exactly 20,000 rows', async () => {
   expect((await readContent(`type,id\n${'flash,a\n'.repeat(20_000)}`)).rows).toHaveLength(20_000);
 });
 
 test.each([
   ['tooManyRows', '', 'notes.csv', `type,id\n${'flash,a\n'.repeat(20_001)}`],
+  ['tooManyRows', '', 'notes.csv', `type,id\nflash,a\n${',\n'.repeat(41_000)}flash,b`],
   ['headerMissing', '', 'notes.csv', ''],
   ['headerMissing', '', 'notes.csv', 'front,back\na,b'],
   ['noRows', '', 'notes.csv', 'type,id\n'],

@@ -1,5 +1,8 @@
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
+import { TEMPLATE_ROWS } from '../../src/admin/spreadsheet/template.js';
+import { formatItemsCsv } from '../../src/admin/spreadsheet/writeCsv.js';
+import { catalogDrafts } from '../../src/catalog/tables.js';
 import {
   createAdminSite,
   getFieldErrors,
@@ -7,9 +10,10 @@ import {
   publishChanges,
   submitPage,
 } from '../helpers/adminSite.js';
-import { downloadCatalog } from '../helpers/catalogData.js';
+import { buildTheory, downloadCatalog, importTheories } from '../helpers/catalogData.js';
 
 const KOREAN_CSV = 'type,id,prompt_ko\r\nflash,zpd-flash-1,똠방각하의 비계는?\r\n';
+const [THEORY_ROW, , FLASH_ROW, , , COMPARE_ROW] = TEMPLATE_ROWS;
 
 describe('edge case: import', () => {
   test.each([
@@ -82,6 +86,51 @@ test('a stale preview does not overwrite a later edit', async () => {
 
   expect(getPageText(page)).toContain('That preview is out of date.');
   expect(getPageText(await editor.openPage('/cards/zpd-flash-1'))).toContain('Later edit');
+});
+
+test('a stale preview does not overwrite an item that was added since', async () => {
+  const { server, editor } = await createAdminSite();
+  const preview = await editor.uploadFile(formatItemsCsv([THEORY_ROW]));
+  await importTheories(server, [buildTheory(THEORY_ROW.id)], { version: 2 });
+
+  const page = await editor.submitForm(preview, 'Import 1 row');
+
+  expect(getPageText(page)).toContain('That preview is out of date.');
+});
+
+test.each([
+  ['its theory', FLASH_ROW],
+  ['its compared theory', { ...COMPARE_ROW, theory_id: 'zpd', compare_theory_id: THEORY_ROW.id }],
+])('a previewed card is refused after %s was discarded', async (_name, row) => {
+  const { server, editor } = await createAdminSite();
+  await editor.submitForm(await editor.uploadFile(formatItemsCsv([THEORY_ROW])), 'Import 1 row');
+  const preview = await editor.uploadFile(formatItemsCsv([row]));
+  await server.database.delete(catalogDrafts);
+
+  const page = await editor.submitForm(preview, 'Import 1 row');
+
+  expect(getPageText(page)).toContain('That preview is out of date.');
+});
+
+test("a long file's cards keep their order", async () => {
+  const { server, editor } = await createAdminSite();
+  const cardIds = Array.from({ length: 250 }, (_, index) => `card-${250 - index}`);
+  const csv = formatItemsCsv([THEORY_ROW, ...cardIds.map(id => ({ ...FLASH_ROW, id }))]);
+
+  await editor.submitForm(await editor.uploadFile(csv), 'Import 251 rows');
+  await publishChanges(editor);
+
+  const { theories } = await downloadCatalog(server, 1);
+  expect(theories[0].cards.map(card => card.id)).toEqual(cardIds);
+});
+
+test('counts every error, and lists the first 1,000', async () => {
+  const { editor } = await createAdminSite();
+
+  const page = await editor.uploadFile(`type,id\n${'essay,a\n'.repeat(1001)}`);
+
+  expect(getPageText(page)).toContain('Errors 1,001');
+  expect(getPageText(page)).toContain('Only the first 1,000 errors are listed.');
 });
 
 test.each([

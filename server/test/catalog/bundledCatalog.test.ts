@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { CONTENT_DIRECTORY } from '../../src/admin/runCommand.js';
 import { readContentDirectory } from '../../src/catalog/contentDirectory.js';
+import { getTranslation } from '../../src/catalog/items.js';
 import { CARD_TYPES, LANGUAGES, normalizeAnswer, SUBJECT_IDS } from '../../src/catalog/schemas.js';
+import { CONTENT_DIRECTORY } from '../../src/paths.js';
 
 // Reading applies the catalog schema, with its length limits, and rejects duplicate ids and
 // unresolved compareTheoryIds. The tests add what the bundled content must meet beyond that.
@@ -30,32 +31,35 @@ function containsAnswer(text: string, answer: string) {
   return normalizeText(text).includes(normalizeText(answer));
 }
 
-test('has at least 299 theories and 1,952 cards', () => {
-  expect(theories.length).toBeGreaterThanOrEqual(299);
-  expect(cards.length).toBeGreaterThanOrEqual(1952);
-});
+// Retired items count toward these totals, so that an export passes after an editor retires one.
+describe('coverage', () => {
+  test('has at least 299 theories and 1,952 cards', () => {
+    expect(bundle.theories.length).toBeGreaterThanOrEqual(299);
+    expect(bundle.theories.flatMap(theory => theory.cards).length).toBeGreaterThanOrEqual(1952);
+  });
 
-test('a theory has at least 8, 6 or 4 cards, by priority', () => {
-  const hasEnoughCards = theory =>
-    cards.filter(card => card.theory === theory).length >= { 1: 8, 2: 6, 3: 4 }[theory.priority];
+  test('a theory has at least 8, 6 or 4 cards, by priority', () => {
+    const hasEnoughCards = theory => theory.cards.length >= { 1: 8, 2: 6, 3: 4 }[theory.priority];
 
-  expect(findViolations(theories, hasEnoughCards)).toEqual([]);
-});
+    expect(findViolations(theories, hasEnoughCards)).toEqual([]);
+  });
 
-test.each(CARD_TYPES)('every theory has a %s card', type => {
-  const hasType = theory => cards.some(card => card.theory === theory && card.type === type);
+  test.each(CARD_TYPES)('every theory has a %s card', type => {
+    const hasType = theory => theory.cards.some(card => card.type === type);
 
-  expect(findViolations(theories, hasType)).toEqual([]);
-});
+    expect(findViolations(theories, hasType)).toEqual([]);
+  });
 
-test.each(SUBJECT_IDS)('%s has each card type at each difficulty', subjectId => {
-  const combinations = cards
-    .filter(card => card.theory.subjectId === subjectId)
-    .map(card => `${card.type} ${card.difficulty}`);
+  test.each(SUBJECT_IDS)('%s has each card type at each difficulty', subjectId => {
+    const combinations = bundle.theories
+      .filter(theory => theory.subjectId === subjectId)
+      .flatMap(theory => theory.cards)
+      .map(card => `${card.type} ${card.difficulty}`);
 
-  expect(new Set(combinations)).toEqual(
-    new Set(CARD_TYPES.flatMap(type => [`${type} 1`, `${type} 2`, `${type} 3`])),
-  );
+    expect(new Set(combinations)).toEqual(
+      new Set(CARD_TYPES.flatMap(type => [`${type} 1`, `${type} 2`, `${type} 3`])),
+    );
+  });
 });
 
 test('each side of the compare cards is correct in 40 to 60%', () => {
@@ -91,7 +95,7 @@ describe.each(LANGUAGES)('in %s', language => {
     const isAnsweredByTitle = card => {
       const theoryId = [card.theory.id, card.compareTheoryId][card.correctIndex];
       const { translations } = bundle.theories.find(theory => theory.id === theoryId);
-      return card.translations[language].answer === translations[language].title;
+      return card.translations[language].answer === getTranslation(translations, language).title;
     };
 
     expect(findViolations(compareCards, isAnsweredByTitle)).toEqual([]);

@@ -1,9 +1,18 @@
+import { randomUUID } from 'node:crypto';
+import argon2 from 'argon2';
 import supertest from 'supertest';
-import { saveEditor } from '../../src/admin/editors/editors.js';
+import { editors } from '../../src/admin/tables.js';
 import { buildCardsOfEachType, buildTheory, importTheories } from './catalogData.js';
 import { createIsolatedServer } from './testServer.js';
 
 export const EDITOR = { email: 'editor@example.com', password: 'correct-password' };
+
+// A hash records its own cost, so the lowest one makes each test's sign-in fast.
+const passwordHash = await argon2.hash(EDITOR.password, {
+  memoryCost: 1024,
+  timeCost: 1,
+  parallelism: 1,
+});
 
 const ENTITIES = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"', '&#39;': "'" };
 
@@ -78,7 +87,9 @@ export async function createAdminSite(overrides = {}) {
     buildTheory('piaget'),
     buildTheory('zpd', { cards: buildCardsOfEachType('zpd', 'piaget') }),
   ]);
-  await saveEditor(server.database, EDITOR);
+  await server.database
+    .insert(editors)
+    .values({ email: EDITOR.email, passwordHash, credentialId: randomUUID() });
   const editor = createAdminClient(server);
   await submitPage(editor, '/sign-in', 'Sign in', EDITOR);
   return { server, editor };

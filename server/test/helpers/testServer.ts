@@ -1,7 +1,5 @@
-import { randomBytes } from 'node:crypto';
 import supertest from 'supertest';
-import { afterAll, beforeAll, beforeEach, inject, onTestFinished } from 'vitest';
-import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/databases.js';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import { createDevDependencies } from '../../dev/dependencies.js';
 import { startInbox } from '../../dev/inbox.js';
 import { createApp } from '../../src/app.js';
@@ -9,9 +7,10 @@ import { closeDatabase } from '../../src/database/connection.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { startHttpServer } from '../../src/http/server.js';
 import { createLogger } from '../../src/logger.js';
+import { acquireDatabase, releaseDatabase } from './testDatabases.js';
 
 /** A Monday, 09:00 in Seoul. */
-export const START_TIME = '2027-03-01T00:00:00.000Z';
+const START_TIME = '2027-03-01T00:00:00.000Z';
 
 function createTestClock() {
   let now = new Date(START_TIME);
@@ -25,10 +24,7 @@ function createTestClock() {
 
 /** The production app on a loopback port, with its own database, SMTP inbox and clock. */
 async function startTestServer(overrides: Partial<Dependencies>) {
-  const templateName = inject('templateName');
-  const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
-  await createDatabase(databaseName, templateName);
-  const databaseUrl = getDatabaseUrl(databaseName);
+  const databaseUrl = await acquireDatabase();
   const inbox = await startInbox();
   const clock = createTestClock();
   const logLines: string[] = [];
@@ -52,13 +48,13 @@ async function startTestServer(overrides: Partial<Dependencies>) {
     logLines,
     async close() {
       await httpServer.close();
+      await releaseDatabase(databaseUrl, dependencies.database);
       await Promise.all([inbox.close(), closeDatabase(dependencies.database)]);
-      await dropDatabase(databaseName);
     },
   };
 }
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** One server for the enclosing file or `describe`. Its fields are set once the tests run. */
 export function useTestServer(overrides: Partial<Dependencies> = {}) {

@@ -1,7 +1,7 @@
-import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 import type { Request, Response } from 'express';
 import type { CatalogItem } from '../../catalog/items.js';
+import { VIEWS_DIRECTORY } from '../../paths.js';
 import type { FieldError } from '../items/fieldErrors.js';
 import {
   formatFieldError,
@@ -13,11 +13,7 @@ import {
 import { getLanguage, getMessages } from './language.js';
 import { getCsrfToken } from './session.js';
 
-// The compiler does not copy templates and static files, so dist/ reads them from src/ too.
-const SOURCE_DIRECTORY_URL = new URL('../../../src/admin/', import.meta.url);
-export const STATIC_DIRECTORY = fileURLToPath(new URL('static', SOURCE_DIRECTORY_URL));
-
-const eta = new Eta({ views: fileURLToPath(new URL('views', SOURCE_DIRECTORY_URL)), cache: true });
+const eta = new Eta({ views: VIEWS_DIRECTORY, cache: true });
 
 /** The current page's URL with some query parameters replaced. */
 function getUrl(request: Request, parameters: Record<string, string>): string {

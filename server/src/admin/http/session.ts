@@ -10,7 +10,7 @@ import type { Dependencies } from '../../dependencies.js';
 const IDLE_TIMEOUT_MS = 7 * MS_PER_DAY;
 
 /** A message that the next page shows once. */
-export interface Notice {
+interface Notice {
   tone: 'success' | 'danger';
   text: string;
 }

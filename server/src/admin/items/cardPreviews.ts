@@ -3,7 +3,7 @@ import { getFilledLanguages } from './candidates.js';
 import { HINT_NUMBERS, type ItemFields } from './fields.js';
 import { getCardAnswer, getCardOptions, type TheoryFieldsById } from './parseItem.js';
 
-export interface CardPreview {
+interface CardPreview {
   language: Language;
   subjectId?: string;
   /** A blank is drawn between two parts. */

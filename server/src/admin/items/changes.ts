@@ -6,7 +6,7 @@ export interface ItemChange {
   after: CatalogItem;
 }
 
-export interface ChangeSummary {
+interface ChangeSummary {
   item: CatalogItem;
   status: 'added' | 'changed' | 'retired' | 'restored';
   differences: FieldDifference[];

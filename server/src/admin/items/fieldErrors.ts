@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import type { CatalogRule } from '../../catalog/schemas.js';
 import type { Messages } from '../messages/en/index.js';
 
-export type FieldErrorCode = keyof Messages['fieldErrors'];
+type FieldErrorCode = keyof Messages['fieldErrors'];
 
 export interface FieldError {
   fieldName: string;

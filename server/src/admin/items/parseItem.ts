@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { CatalogItem } from '../../catalog/items.js';
 import { cardSchema, LANGUAGES, theoryContentSchema } from '../../catalog/schemas.js';
 import type { CardType, Language } from '../../catalog/schemas.js';
@@ -17,10 +17,14 @@ import type { ItemFields, ItemType } from './fields.js';
 export type TheoryFieldsById = ReadonlyMap<string | undefined, ItemFields>;
 
 /** `item` is set exactly when `errors` is empty. */
-export interface ParsedItem {
+interface ParsedItem {
   item?: CatalogItem;
   errors: FieldError[];
 }
+
+// An import validates up to 20,000 rows in one request.
+const compiledCardSchema = z.compile(cardSchema);
+const compiledTheorySchema = z.compile(theoryContentSchema);
 
 const TRUE_VALUES = ['yes', 'y', 'true', '1', '예'];
 const FALSE_VALUES = ['no', 'n', 'false', '0', '아니요', '아니오', ''];
@@ -87,7 +91,7 @@ function findReferenceErrors(fields: ItemFields, theories: TheoryFieldsById): Fi
 
 function parseCard(fields: ItemFields, type: CardType, theories: TheoryFieldsById): ParsedItem {
   const getAnswer = (language: Language): string => getCardAnswer(fields, language, theories);
-  const { data, error } = cardSchema.safeParse({
+  const { data, error } = compiledCardSchema.safeParse({
     ...buildCardCandidate(fields, type, getAnswer),
     ...parseRetirement(fields),
   });
@@ -112,7 +116,7 @@ function parseCard(fields: ItemFields, type: CardType, theories: TheoryFieldsByI
 }
 
 function parseTheory(fields: ItemFields): ParsedItem {
-  const { data, error } = theoryContentSchema.safeParse({
+  const { data, error } = compiledTheorySchema.safeParse({
     ...buildTheoryCandidate(fields),
     ...parseRetirement(fields),
   });

@@ -21,7 +21,7 @@ export interface ItemRejection {
 
 export const ITEM_ACTIONS = ['retire', 'restore', 'discard'] as const;
 
-export interface ItemActionRequest {
+interface ItemActionRequest {
   action: (typeof ITEM_ACTIONS)[number];
   item: CatalogItem;
   revision: string;

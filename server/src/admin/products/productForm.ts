@@ -12,10 +12,10 @@ export const PRODUCT_FIELD_NAMES = [
   'purchase_url',
   'status',
 ] as const;
-export type ProductFieldName = (typeof PRODUCT_FIELD_NAMES)[number];
-export type ProductFields = Record<ProductFieldName, string>;
+type ProductFieldName = (typeof PRODUCT_FIELD_NAMES)[number];
+type ProductFields = Record<ProductFieldName, string>;
 
-export interface ParsedProduct {
+interface ParsedProduct {
   product?: StoredProduct;
   invalidFieldNames: ProductFieldName[];
 }

@@ -1,19 +1,49 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-import { eq } from 'drizzle-orm';
-import { saveDrafts } from '../../catalog/drafts.js';
+import { eq, sql } from 'drizzle-orm';
 import type { CatalogItem } from '../../catalog/items.js';
 import { runCatalogTransaction } from '../../catalog/publications.js';
-import { listEntries } from '../../catalog/workingCatalog.js';
+import { listItems, type RowRange } from '../../catalog/workingCatalog.js';
 import type { Queryable } from '../../database/connection.js';
-import { pendingImports } from '../tables.js';
-import { planImport, type ImportPlan } from './planImport.js';
+import { pendingImportChanges, pendingImports } from '../tables.js';
+import { planImport, type ImportChange, type ImportPlan } from './planImport.js';
 import { readSpreadsheet, type SpreadsheetFile } from './readSpreadsheet.js';
 
-export type PendingImport = typeof pendingImports.$inferSelect;
+// One JSON parameter for a whole file would need several times the file's size in memory.
+const INSERT_BATCH_SIZE = 100;
+const MAX_LISTED_ERROR_COUNT = 1000;
 
-async function listItems(database: Queryable): Promise<CatalogItem[]> {
-  return (await listEntries(database, {})).map(entry => entry.item);
+/** A plan without its changes. `errors` holds the first MAX_LISTED_ERROR_COUNT. */
+export interface ImportSummary extends Omit<ImportPlan, 'changes'> {
+  changeCount: number;
+  additionCount: number;
+  errorCount: number;
+}
+
+function summarizePlan({ changes, errors, ...plan }: ImportPlan): ImportSummary {
+  return {
+    ...plan,
+    errors: errors.slice(0, MAX_LISTED_ERROR_COUNT),
+    errorCount: errors.length,
+    changeCount: changes.length,
+    additionCount: changes.filter(change => !change.before).length,
+  };
+}
+
+async function insertChanges(
+  transaction: Queryable,
+  importId: string,
+  changes: ImportChange[],
+): Promise<void> {
+  for (let offset = 0; offset < changes.length; offset += INSERT_BATCH_SIZE) {
+    const batchJson = JSON.stringify(changes.slice(offset, offset + INSERT_BATCH_SIZE));
+    await transaction.execute(sql`
+      INSERT INTO pending_import_changes (
+        import_id, sequence, location, kind, id, theory_id, content, previous_content)
+      SELECT ${importId}, ${offset} + batch_index, change ->> 'location',
+        change #>> '{after,kind}', change #>> '{after,content,id}', change #>> '{after,theoryId}',
+        change #> '{after,content}', change #> '{before,content}'
+      FROM jsonb_array_elements(${batchJson}::jsonb) WITH ORDINALITY AS element (change, batch_index)`);
+  }
 }
 
 /** Stores the file's plan for preview, and returns its id. The catalog is not written. */
@@ -22,13 +52,17 @@ export async function createPendingImport(
   file: SpreadsheetFile,
   editorEmail: string,
 ): Promise<string> {
-  const plan = planImport(await readSpreadsheet(file), await listItems(database));
+  const storedItems = await listItems(database);
+  const plan = planImport(await readSpreadsheet(file), storedItems);
   const id = randomUUID();
   await runCatalogTransaction(database, async transaction => {
     await transaction.delete(pendingImports).where(eq(pendingImports.editorEmail, editorEmail));
     await transaction
       .insert(pendingImports)
-      .values({ id, editorEmail, fileName: file.fileName, plan });
+      .values({ id, editorEmail, fileName: file.fileName, plan: summarizePlan(plan) });
+    if (plan.errors.length === 0) {
+      await insertChanges(transaction, id, plan.changes);
+    }
   });
   return id;
 }
@@ -36,7 +70,7 @@ export async function createPendingImport(
 export async function findPendingImport(
   database: Queryable,
   importId: string,
-): Promise<PendingImport | undefined> {
+): Promise<typeof pendingImports.$inferSelect | undefined> {
   const [pendingImport] = await database
     .select()
     .from(pendingImports)
@@ -44,34 +78,21 @@ export async function findPendingImport(
   return pendingImport;
 }
 
-/** True while each changed item is as the preview showed it, and its theories still exist. */
-function isPlanCurrent({ changes }: ImportPlan, storedItems: CatalogItem[]): boolean {
-  const getKey = (item: CatalogItem): string => `${item.kind} ${item.content.id}`;
-  const storedByKey = new Map(storedItems.map(item => [getKey(item), item]));
-  const theoryIds = new Set(
-    [...storedItems, ...changes.map(change => change.after)]
-      .filter(item => item.kind === 'theory')
-      .map(item => item.theoryId),
-  );
-  return changes.every(
-    ({ before, after }) =>
-      isDeepStrictEqual(before, storedByKey.get(getKey(after)) ?? null) &&
-      theoryIds.has(after.theoryId) &&
-      (!('compareTheoryId' in after.content) || theoryIds.has(after.content.compareTheoryId)),
-  );
-}
-
-/** Saves the changes as drafts. Returns false if the plan has errors or is out of date. */
-export function confirmImport(database: Queryable, { id, plan }: PendingImport): Promise<boolean> {
-  return runCatalogTransaction(database, async transaction => {
-    if (plan.errors.length > 0 || !isPlanCurrent(plan, await listItems(transaction))) {
-      return false;
-    }
-    await saveDrafts(
-      transaction,
-      plan.changes.map(change => change.after),
-    );
-    await transaction.delete(pendingImports).where(eq(pendingImports.id, id));
-    return true;
-  });
+export async function listImportChanges(
+  database: Queryable,
+  importId: string,
+  range: RowRange,
+): Promise<ImportChange[]> {
+  const rows = await database
+    .select()
+    .from(pendingImportChanges)
+    .where(eq(pendingImportChanges.importId, importId))
+    .orderBy(pendingImportChanges.sequence)
+    .limit(range.limit)
+    .offset(range.offset);
+  return rows.map(({ location, kind, theoryId, content, previousContent }) => ({
+    location,
+    before: previousContent && ({ kind, theoryId, content: previousContent } as CatalogItem),
+    after: { kind, theoryId, content } as CatalogItem,
+  }));
 }

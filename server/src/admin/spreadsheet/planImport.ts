@@ -9,13 +9,17 @@ import type { Spreadsheet } from './readSpreadsheet.js';
 
 const MAX_SHOWN_VALUE_LENGTH = 80;
 
-export interface CellError extends FieldError {
+interface CellError extends FieldError {
   location: string;
   value: string;
 }
 
+export interface ImportChange extends ItemChange {
+  location: string;
+}
+
 export interface ImportPlan extends Omit<Spreadsheet, 'rows'> {
-  changes: (ItemChange & { location: string })[];
+  changes: ImportChange[];
   errors: CellError[];
   unchangedCount: number;
 }

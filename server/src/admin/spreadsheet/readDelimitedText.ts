@@ -33,10 +33,7 @@ function findDelimiter(text: string): string {
   return delimiter;
 }
 
-export function readDelimitedText(bytes: Buffer, encoding: Encoding): string[][] {
-  const text = decodeText(bytes, encoding);
-  let recordCount = 0;
-  let filledRecordCount = 0;
+function parseRecords(text: string): string[][] {
   try {
     return parse(text, {
       delimiter: findDelimiter(text),
@@ -44,21 +41,19 @@ export function readDelimitedText(bytes: Buffer, encoding: Encoding): string[][]
       relax_column_count: true,
       relax_quotes: true,
       trim: true,
-      on_record: record => {
-        recordCount += 1;
-        filledRecordCount += record.some(Boolean) ? 1 : 0;
-        if (
-          filledRecordCount > MAX_ROW_COUNT + MAX_HEADER_ROW_NUMBER ||
-          recordCount > MAX_RECORD_COUNT
-        ) {
-          throw new SpreadsheetError('tooManyRows');
-        }
-        return record;
-      },
+      to: MAX_RECORD_COUNT + 1,
     });
   } catch (error) {
     throw error instanceof CsvError
-      ? new SpreadsheetError('invalidQuotes', String(recordCount + 1))
+      ? new SpreadsheetError('invalidQuotes', String(Number(error.records) + 1))
       : error;
   }
+}
+
+export function readDelimitedText(bytes: Buffer, encoding: Encoding): string[][] {
+  const records = parseRecords(decodeText(bytes, encoding));
+  if (records.length > MAX_RECORD_COUNT) {
+    throw new SpreadsheetError('tooManyRows');
+  }
+  return records;
 }

@@ -15,7 +15,7 @@ export interface SpreadsheetFile {
   encoding: Encoding;
 }
 
-export interface SpreadsheetRow {
+interface SpreadsheetRow {
   /** The row number that a spreadsheet program shows, and in a workbook the sheet's name. */
   location: string;
   /** Only the filled cells, because most cells of a row are empty. */

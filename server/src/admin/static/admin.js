@@ -1,8 +1,8 @@
 // Enhancements only: every form works without this script.
-/* global clearTimeout, document, fetch, FormData, setTimeout, URLSearchParams, window */
 
 const PREVIEW_DELAY_MS = 250;
 
+/** @type {HTMLFormElement | null} */
 const guardedForm = document.querySelector('form[data-has-unsaved-input]');
 let hasUnsavedInput = guardedForm?.dataset.hasUnsavedInput === 'true';
 
@@ -29,17 +29,19 @@ window.addEventListener('pageshow', () => {
   document.querySelector('[aria-busy="true"]')?.setAttribute('aria-busy', 'false');
 });
 
-document.querySelector('[aria-invalid="true"]')?.focus();
+/** @type {HTMLElement | null} */
+const firstInvalidInput = document.querySelector('[aria-invalid="true"]');
+firstInvalidInput?.focus();
 
-for (const select of document.querySelectorAll('.filters select')) {
-  select.addEventListener('change', () => select.form.requestSubmit());
-}
+document.querySelector('.filters')?.addEventListener('change', ({ target }) => {
+  if (target instanceof HTMLSelectElement) target.form?.requestSubmit();
+});
 
 // A download does not reload the page, so its button is replaced here.
 for (const form of document.querySelectorAll('[data-single-download] form')) {
   form.addEventListener('submit', () => {
-    form.hidden = true;
-    form.nextElementSibling.hidden = false;
+    form.setAttribute('hidden', '');
+    form.nextElementSibling?.removeAttribute('hidden');
   });
 }
 
@@ -52,22 +54,24 @@ for (const time of document.querySelectorAll('time')) {
 }
 
 const preview = document.querySelector('[data-preview-url]');
-let previewTimer;
+const previewUrl = preview?.getAttribute('data-preview-url');
+let previewTimer = 0;
 
+/** @returns {Promise<void>} */
 async function refreshPreview() {
+  if (!guardedForm || !preview || !previewUrl) return;
   const requestTimer = previewTimer;
-  const response = await fetch(preview.dataset.previewUrl, {
+  const entries = [...new FormData(guardedForm)].map(([name, value]) => [name, String(value)]);
+  const response = await fetch(previewUrl, {
     method: 'POST',
-    body: new URLSearchParams(new FormData(guardedForm)),
+    body: new URLSearchParams(entries),
     redirect: 'manual',
   });
   const html = await response.text();
   if (response.ok && requestTimer === previewTimer) preview.innerHTML = html;
 }
 
-if (preview) {
-  guardedForm.addEventListener('input', () => {
-    clearTimeout(previewTimer);
-    previewTimer = setTimeout(refreshPreview, PREVIEW_DELAY_MS);
-  });
-}
+guardedForm?.addEventListener('input', () => {
+  clearTimeout(previewTimer);
+  previewTimer = setTimeout(refreshPreview, PREVIEW_DELAY_MS);
+});

@@ -146,6 +146,7 @@ export const pages = {
     problem: 'What to do',
     uploadAgain: 'Choose another file',
     errorsHelp: 'Nothing was imported. Correct these cells in your file and upload it again.',
+    errorsTruncated: (count: number) => `Only the first ${formatCount(count, 'error')} are listed.`,
     confirmHelp: 'Nothing is saved until you confirm. The rows then become drafts.',
     confirm: (count: number) => `Import ${formatCount(count, 'row')}`,
     imported: (count: number) => `Imported ${formatCount(count, 'row')}. Review and publish below.`,

@@ -149,6 +149,7 @@ export const pages = {
     problem: '해결 방법',
     uploadAgain: '다른 파일 선택',
     errorsHelp: '아무것도 가져오지 않았습니다. 파일에서 아래 셀을 고친 뒤 다시 올리세요.',
+    errorsTruncated: (count: number) => `오류는 처음 ${formatNumber(count)}개만 표시됩니다.`,
     confirmHelp: '확정하기 전에는 저장되지 않습니다. 확정하면 초안이 됩니다.',
     confirm: (count: number) => `${formatNumber(count)}개 행 가져오기`,
     imported: (count: number) =>

@@ -1,19 +1,33 @@
 import { randomBytes } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
 import { DrizzleQueryError } from 'drizzle-orm';
-import { readContentDirectory, writeContentDirectory } from '../catalog/contentDirectory.js';
-import { importBundle } from '../catalog/importBundle.js';
-import { republishCatalog } from '../catalog/publications.js';
-import { exportBundle } from '../catalog/publishedCatalog.js';
-import { manifestSchema, MAX_CATALOG_VERSION } from '../catalog/schemas.js';
-import type { Dependencies } from '../dependencies.js';
-import { deleteEditor, saveEditor } from './editors/editors.js';
-
-export const CONTENT_DIRECTORY = fileURLToPath(new URL('../../../content', import.meta.url));
+import {
+  InvalidContentError,
+  readContentDirectory,
+  writeContentDirectory,
+} from './catalog/contentDirectory.js';
+import { importBundle } from './catalog/importBundle.js';
+import { republishCatalog } from './catalog/publications.js';
+import { exportBundle } from './catalog/publishedCatalog.js';
+import { manifestSchema, MAX_CATALOG_VERSION } from './catalog/schemas.js';
+import { migrateDatabase } from './database/migrate.js';
+import type { Dependencies } from './dependencies.js';
+import { deleteEditor, saveEditor } from './admin/editors/editors.js';
+import { CONTENT_DIRECTORY } from './paths.js';
+import { raiseSyncEpoch } from './sync/epoch.js';
 
 export type CommandDependencies = Pick<Dependencies, 'database' | 'clock'>;
 /** Returns the text to print. */
 type Command = (dependencies: CommandDependencies, argument?: string) => Promise<string>;
+
+const applyMigrations: Command = async ({ database }) => {
+  await migrateDatabase(database);
+  return 'The database schema is up to date.';
+};
+
+const raiseEpoch: Command = async ({ database, clock }) => {
+  const epoch = await raiseSyncEpoch(database, clock.getNow());
+  return `The sync epoch is now ${epoch}. Each device uploads its data again on its next sync.`;
+};
 
 const importCatalog: Command = async ({ database, clock }, directory = CONTENT_DIRECTORY) => {
   const bundle = await readContentDirectory(directory);
@@ -59,6 +73,8 @@ const removeEditor: Command = async ({ database }, email = '') => {
 };
 
 const COMMANDS = new Map([
+  ['migrate', applyMigrations],
+  ['raise-sync-epoch', raiseEpoch],
   ['catalog:import', importCatalog],
   ['catalog:export', exportCatalog],
   ['catalog:republish', republishAllTheories],
@@ -79,7 +95,10 @@ export async function runCommand(
   return command(dependencies, argument);
 }
 
-/** Drizzle's own message contains the SQL parameters, which here can be the whole catalog. */
 export function describeCommandError(error: unknown): string {
+  if (error instanceof InvalidContentError) {
+    return error.problems.join('\n');
+  }
+  // Drizzle's own message contains the SQL parameters, which here can be the whole catalog.
   return String(error instanceof DrizzleQueryError ? error.cause : error);
 }

@@ -1,15 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { findEditor, verifyCredentials } from '../../src/admin/editors/editors.js';
-import { runCommand } from '../../src/admin/runCommand.js';
-import { writeContentDirectory } from '../../src/catalog/contentDirectory.js';
+import { findEditor, verifyCredentials } from '../src/admin/editors/editors.js';
+import { runCommand } from '../src/runCommand.js';
+import { writeContentDirectory } from '../src/catalog/contentDirectory.js';
 import {
   buildCardsOfEachType,
   buildTheory,
   createTemporaryDirectory,
-} from '../helpers/catalogData.js';
-import { useTestServer } from '../helpers/testServer.js';
+} from './helpers/catalogData.js';
+import { useTestServer } from './helpers/testServer.js';
 
 const server = useTestServer();
 
@@ -28,6 +28,15 @@ test('catalog:export writes the files that catalog:import read', async () => {
   const readTheoryFile = directory => readFile(path.join(directory, 'psychology/zpd.json'), 'utf8');
   expect(output).toBe('Catalog version 1. Theories changed: 2.');
   expect(await readTheoryFile(outputDirectory)).toBe(await readTheoryFile(inputDirectory));
+});
+
+test('migrate is idempotent, also in concurrent runs', async () => {
+  const outputs = await Promise.all([1, 2].map(() => runCommand(server.dependencies, ['migrate'])));
+
+  expect(outputs).toEqual([
+    'The database schema is up to date.',
+    'The database schema is up to date.',
+  ]);
 });
 
 test('editor:create prints a working password and stores its Argon2 hash', async () => {

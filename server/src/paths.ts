@@ -1,0 +1,12 @@
+import { fileURLToPath } from 'node:url';
+
+function resolveServerPath(relativePath: string): string {
+  return fileURLToPath(new URL(`../${relativePath}`, import.meta.url));
+}
+
+export const CONTENT_DIRECTORY = resolveServerPath('../content');
+export const MIGRATIONS_DIRECTORY = resolveServerPath('migrations');
+
+// The compiler does not copy templates and static files, so dist/ reads them from src/ too.
+export const VIEWS_DIRECTORY = resolveServerPath('src/admin/views');
+export const STATIC_DIRECTORY = resolveServerPath('src/admin/static');
