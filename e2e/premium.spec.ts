@@ -65,3 +65,21 @@ test('the paywall cannot subscribe offline', async ({ app }) => {
   await expect(app.getText('Connect to see prices and subscribe.')).toBeVisible();
   await expect(app.getButton('Subscribe')).toBeDisabled();
 });
+
+test('the subscription screen restores a purchase, and shows when it has ended', async ({
+  app,
+}) => {
+  await app.press('Subscribe · ₩39,000');
+  await app.press('Not now');
+  await app.press(/^Back$/);
+  await setBillingOutcome(app, 'expired');
+  await app.openTab('Settings');
+  await app.press(/^Subscription/);
+  await expect(app.getText('Your Premium ended on Sep 8, 2027.')).toBeVisible();
+
+  await setBillingOutcome(app, 'activationCode');
+  await app.press('Restore purchases');
+
+  await expect(app.getText('Premium is restored.')).toBeVisible();
+  await expect(app.getText(/^Active until/)).toBeVisible();
+});

@@ -89,7 +89,8 @@ test('study plan with too little time', async ({ app, page }) => {
   await page.route('**/study-plan', route =>
     route.fulfill({ status: 500, json: { code: 'internal_error' } }),
   );
-  await app.press('Create my plan');
+  await app.press(/^Back$/);
+  await app.press('Study plan');
   await captureWithText(app, 'on our side', 'plan-error');
 });
 

@@ -29,6 +29,11 @@ export function QueueHero({ summary, onStartReview }: QueueHeroProps): ReactElem
       : 0;
   const planCounts = summary.planTargets && sumPlanCounts(summary.planTargets);
   const notes = [
+    planCounts &&
+      t('home.queue.planProgress', {
+        doneCount: planCounts.doneCount,
+        targetCount: countTargetCards(planCounts),
+      }),
     isMixed && t('home.queue.breakdown', { dueCount, newCount }),
     beyondQuotaCount > 0 && t('home.queue.beyondQuota', { count: beyondQuotaCount }),
     catchUpDayCount !== null && t('home.queue.catchUp', { count: catchUpDayCount }),
@@ -46,17 +51,9 @@ export function QueueHero({ summary, onStartReview }: QueueHeroProps): ReactElem
           }
         />
       </HeroHeadline>
-      {planCounts && (
-        <AppText variant="footnote" weight="bold" color="accent">
-          {t('home.queue.planProgress', {
-            doneCount: planCounts.doneCount,
-            targetCount: countTargetCards(planCounts),
-          })}
-        </AppText>
-      )}
       {notes.length > 0 && (
         <AppText variant="footnote" color="textOnInverse">
-          {notes.join(' ')}
+          {notes.join('\n')}
         </AppText>
       )}
       <View style={layout.spreadRow}>

@@ -18,24 +18,25 @@ export function ActivationCodeSheet({
 }: CodeSheetProps): ReactElement {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [isCodeMissing, setIsCodeMissing] = useState(false);
   const shopVisit = useAccountMutation(({ operatingSystem }) =>
     operatingSystem.openUrl(product.purchaseUrl),
   );
-  const redemption = useAccountMutation(() => redeemCode(code));
+  const redemption = useAccountMutation((_services, submittedCode: string) =>
+    redeemCode(submittedCode),
+  );
+  const redemptionMessage =
+    redemption.isError && redemption.variables === code ? describeError(t, redemption.error) : null;
 
   function changeCode(text: string): void {
     setCode(text.trim());
-    setErrorMessage(null);
+    setIsCodeMissing(false);
   }
 
   function submitCode(): void {
-    setErrorMessage(code === '' ? t('paywall.code.required') : null);
+    setIsCodeMissing(code === '');
     if (code !== '' && !redemption.isPending) {
-      redemption.mutate(undefined, {
-        onSuccess: onFinish,
-        onError: error => setErrorMessage(describeError(t, error)),
-      });
+      redemption.mutate(code, { onSuccess: onFinish });
     }
   }
 
@@ -70,7 +71,7 @@ export function ActivationCodeSheet({
         keyboardType="ascii-capable"
         returnKeyType="done"
         submitBehavior="submit"
-        errorMessage={errorMessage}
+        errorMessage={isCodeMissing ? t('paywall.code.required') : redemptionMessage}
         onChangeText={changeCode}
         onSubmitEditing={submitCode}
       />
