@@ -16,6 +16,7 @@ import { ServerQueryBanner } from '../../components/ServerQueryBanner';
 import { useEntitlement } from '../../hooks/queries/useEntitlement';
 import { useCheckout } from '../../hooks/useCheckout';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSetting } from '../../hooks/useSetting';
 import { useAccount } from '../../store/authStore';
 import { useIsPremium } from '../../store/learnerStore';
 
@@ -51,7 +52,7 @@ export function SubscriptionScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status } = useAccount();
-  const guestNotice = useIsPremium() ? 'addEmail' : 'signIn';
+  const guestNotice = useSetting('entitlement') === null ? 'signIn' : 'addEmail';
   const isFocused = useIsFocused();
   const query = useEntitlement();
   const entitlement = query.data;
