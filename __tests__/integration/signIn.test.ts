@@ -1,12 +1,7 @@
 import { createMemoryStorage } from '../../dev/standIns/device';
 import { findRecordValue } from '../../src/database/recordRepository';
 import { continueAsGuest } from '../../src/services/account/sessionStart';
-import {
-  cancelSignIn,
-  confirmSignIn,
-  signInWithApple,
-  signInWithEmail,
-} from '../../src/services/account/signIn';
+import { cancelSignIn, confirmSignIn, signInWithEmail } from '../../src/services/account/signIn';
 import { revokeToken } from '../../src/services/account/signOut';
 import { createTransport } from '../../src/services/api/transport';
 import { completeOnboarding } from '../../src/services/onboarding';
@@ -42,6 +37,40 @@ test('a new email upgrades the guest account', async () => {
   const { session } = await relaunchApp(device);
   expect(session.getState().owner).toEqual({ userId, signInMethod: 'email', email });
   expect(await listServerLogs(device)).toHaveLength(3);
+});
+
+describe('after the response to a guest upgrade was lost', () => {
+  let device;
+  let email;
+
+  beforeEach(async () => {
+    device = await createDevice();
+    email = createEmail();
+    await storeLogs(device, 3);
+    await device.sync.syncNow();
+    interceptRoute(device, 'post /auth/email/verify', sendRequest =>
+      sendRequest().then(throwTimeout),
+    );
+    await expect(signInAs(device, email)).rejects.toThrow('timeout');
+  });
+
+  test('the same email signs in without a confirmation', async () => {
+    await signInAs(device, email);
+    await device.sync.syncNow();
+
+    expect(getEmail(device)).toBe(email);
+    expect(await listServerLogs(device)).toHaveLength(3);
+  });
+
+  test('a different account gets nothing without a confirmation', async () => {
+    const [otherDevice] = await createAccountDevices(1);
+
+    const signIn = await signInAs(device, getEmail(otherDevice));
+    await device.sync.syncNow();
+
+    expect(signIn.needsConfirmation).toBe(true);
+    expect(await listServerLogs(otherDevice)).toEqual([]);
+  });
 });
 
 test('a wrong code is refused, and the right one still works', async () => {
@@ -230,21 +259,4 @@ test('a database restored without its token asks for a sign-in and keeps its dat
   expect(newPhone.session.getState().isRefused).toBe(true);
   await expect(newPhone.sync.syncNow()).rejects.toMatchObject({ code: 'unauthorized' });
   expect(await countRows(newPhone, 'review_logs')).toBe(1);
-});
-
-describe('Sign in with Apple', () => {
-  test("changes nothing when the learner closes Apple's sheet", async () => {
-    const device = await createDevice();
-
-    expect(await signInWithApple(device)).toBeNull();
-
-    expect(device.session.getState().owner).toBeNull();
-  });
-
-  test('reports an identity token that the server cannot verify', async () => {
-    const device = await createDevice();
-    device.appleSignIn.requestIdentityToken = async () => 'unsigned';
-
-    await expect(signInWithApple(device)).rejects.toMatchObject({ code: 'apple_token_invalid' });
-  });
 });

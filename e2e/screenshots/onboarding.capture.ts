@@ -27,7 +27,7 @@ test('onboarding', async ({ app, page }) => {
   await captureScreen(page, 'onboarding-code-error');
 });
 
-// Only Apple's system font has the logo, so the button shows a placeholder glyph here.
+// Only Apple's system font has the logo, so the button shows only its label here.
 test('sign-in on iOS', async ({ app, page }) => {
   await app.launch();
   await page.evaluate(() => Object.assign(window.preview.appleSignIn, { isSupported: true }));

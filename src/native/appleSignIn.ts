@@ -7,6 +7,7 @@ function isCancellation(error: unknown): boolean {
 
 export const appleSignIn: AppleSignIn = {
   isSupported: appleAuth.isSupported,
+  logoCharacter: '\uF8FF',
   async requestIdentityToken(nonce) {
     try {
       // The library sends Apple the SHA-256 digest of nonce. The server needs no name or email.

@@ -8,7 +8,7 @@ export interface Account {
   /** `refused`: the data is kept, but nothing syncs until a sign-in or a new guest account. */
   status: 'guest' | 'signedIn' | 'refused';
   signInMethod: DataOwner['signInMethod'];
-  /** As typed on this device. Null for a guest and for Sign in with Apple. */
+  /** As typed on this device. Null when no email sign-in has completed on it. */
   email: string | null;
   /** Null until the first connection has created the guest account. */
   userId: string | null;

@@ -7,6 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeAccount } from '../../i18n/syncDescriptions';
 import { useAccount } from '../../store/authStore';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
@@ -30,7 +31,7 @@ export function AccountSection(): ReactElement {
           <ListRow
             icon={UserRoundCheck}
             title={t('account.signedIn')}
-            subtitle={email ?? t('account.appleAccount')}
+            subtitle={describeAccount(t, { signInMethod, email })}
           />
         ) : (
           <ListRow

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
 import { useServices } from '../../hooks/useServices';
+import { describeAccount } from '../../i18n/syncDescriptions';
 import { cancelSignIn, confirmSignIn, type VerifiedSignIn } from '../../services/account/signIn';
 import { useAccount } from '../../store/authStore';
 import { AccountActionDialog } from './AccountActionDialog';
@@ -28,8 +29,8 @@ export function AccountSwitchDialog({
       icon={ArrowRightLeft}
       title={t('account.switch.title')}
       message={t('account.switch.message', {
-        previousAccount: account.email ?? t('account.appleAccount'),
-        nextAccount: signIn.owner.email ?? t('account.appleAccount'),
+        previousAccount: describeAccount(t, account),
+        nextAccount: describeAccount(t, signIn.owner),
       })}
       mutation={confirmation}
       confirm={{

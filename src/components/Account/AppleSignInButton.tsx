@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Text } from 'react-native';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
+import { useServices } from '../../hooks/useServices';
 import { describeError } from '../../i18n/errorDescriptions';
 import { signInWithApple, type VerifiedSignIn } from '../../services/account/signIn';
 import { layout } from '../../theme/layout';
@@ -12,9 +13,6 @@ import { ErrorMessage } from '../ErrorMessage';
 import { Touchable } from '../Touchable';
 import { AccountSwitchDialog } from './AccountSwitchDialog';
 
-// The iOS system font draws the Apple logo at this code point.
-const APPLE_LOGO = '\uF8FF';
-
 interface AppleSignInButtonProps {
   onSignedIn: (signIn: VerifiedSignIn) => void;
 }
@@ -22,6 +20,7 @@ interface AppleSignInButtonProps {
 export function AppleSignInButton({ onSignedIn }: AppleSignInButtonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { logoCharacter } = useServices().appleSignIn;
   const { mutate, reset, data, error, isPending } = useAccountMutation(signInWithApple);
   const label = t('account.signIn.apple');
   const handleVerification = (signIn: VerifiedSignIn | null): void => {
@@ -44,7 +43,9 @@ export function AppleSignInButton({ onSignedIn }: AppleSignInButtonProps): React
         {isPending ? (
           <ActivityIndicator color={styles.label.color} />
         ) : (
-          <Text style={styles.label}>{`${APPLE_LOGO} ${label}`}</Text>
+          <Text maxFontSizeMultiplier={1.3} style={styles.label}>
+            {logoCharacter ? `${logoCharacter} ${label}` : label}
+          </Text>
         )}
       </Touchable>
       {error && <ErrorMessage message={describeError(t, error)} />}

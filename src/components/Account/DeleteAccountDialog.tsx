@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
+import { useGroupCount } from '../../hooks/queries/useGroupCount';
 import { useStreakDays } from '../../hooks/queries/useStreakDays';
 import { useStudiedCardCount } from '../../hooks/queries/useStudiedCardCount';
 import { deleteAccount } from '../../services/account/accountDeletion';
@@ -36,6 +37,11 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
   const isPremium = useIsPremium();
   const cardCount = useStudiedCardCount().data ?? 0;
   const streakDays = useStreakDays().data ?? 0;
+  const groupCount = useGroupCount();
+  const groupLabel =
+    groupCount === undefined
+      ? t('account.deletion.anyGroups')
+      : t('account.deletion.groups', { count: groupCount });
   const deletion = useAccountMutation(deleteAccount);
   return (
     <AccountActionDialog
@@ -58,7 +64,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
           label={t('account.deletion.history', { count: streakDays })}
         />
         <ErasedItem icon={NotebookPen} label={t('account.deletion.notes')} />
-        <ErasedItem icon={UsersRound} label={t('account.deletion.groups')} />
+        {groupCount !== 0 && <ErasedItem icon={UsersRound} label={groupLabel} />}
       </View>
       {isPremium && (
         <AppText variant="footnote" color="textMuted" align="center">

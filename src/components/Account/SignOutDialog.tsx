@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
 import { describeChanges } from '../../i18n/syncDescriptions';
 import { forceSignOut, signOut } from '../../services/account/signOut';
+import { useAccount } from '../../store/authStore';
 import { AccountActionDialog } from './AccountActionDialog';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const isRefused = useAccount().status === 'refused';
   const attempt = useAccountMutation(signOut);
   const forcedAttempt = useAccountMutation(forceSignOut);
   const unsavedChanges = attempt.data;
@@ -30,7 +32,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
     <AccountActionDialog
       icon={LogOut}
       title={t('account.signOut.title')}
-      message={t('account.signOut.message')}
+      message={t(isRefused ? 'account.signOut.refusedMessage' : 'account.signOut.message')}
       mutation={attempt}
       confirm={{ label: t('account.signOut.action'), onPress: attempt.mutate }}
       {...cancelProps}

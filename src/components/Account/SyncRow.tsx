@@ -23,7 +23,8 @@ function useLastSyncLine(): string {
   if (lastSyncedAt === null) {
     return t('account.sync.neverSynced');
   }
-  const localEpochMs = Date.parse(lastSyncedAt) + clock.getUtcOffsetMinutes() * MS_PER_MINUTE;
+  const epochMs = Date.parse(lastSyncedAt);
+  const localEpochMs = epochMs + clock.getUtcOffsetMinutes(epochMs) * MS_PER_MINUTE;
   const [localDate, localTime] = new Date(localEpochMs).toISOString().split('T');
   return t('account.sync.lastSynced', {
     date: formatDate(localDate, 'monthDay'),

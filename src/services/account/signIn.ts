@@ -9,6 +9,7 @@ import { mergeProfileField } from '../../domain/recordMerge';
 import type { SyncRecord } from '../../domain/syncRecord';
 import type { SqlStatement } from '../../types/database';
 import { trackEvent } from '../analytics';
+import { hasErrorCode } from '../api/apiError';
 import { createTransport } from '../api/transport';
 import type { ApiSchemas, RequestFunction } from '../api/types';
 import type { Services } from '../services';
@@ -47,18 +48,45 @@ async function buildAccountMerge(
   ];
 }
 
+/** For a change that keeps the user id and the token. The caller must hold `session.mutex`. */
+async function updateOwner({ database, session }: Services, owner: DataOwner): Promise<void> {
+  await database.commitStatements(dataOwnerEntry.buildUpdate(owner));
+  session.setState({ owner });
+}
+
 async function applySignIn(services: Services, signIn: VerifiedSignIn): Promise<void> {
   const { database, session } = services;
   const { owner, token, outcome } = signIn;
   if (outcome === 'upgraded') {
-    await database.commitStatements(dataOwnerEntry.buildUpdate(owner));
-    session.setState({ owner });
+    await updateOwner(services, owner);
   } else if (session.getState().owner?.userId === owner.userId) {
     await startSession(services, owner, token);
   } else {
     await startSession(services, owner, token, () => buildAccountMerge(database, signIn));
   }
   trackEvent(services, 'sign_in_completed');
+}
+
+/** After a lost response, the device counts as a guest while the server has upgraded its account. */
+async function detectGuestUpgrade(services: Services): Promise<void> {
+  const { api, session } = services;
+  const { owner, token } = session.getState();
+  if (owner?.signInMethod !== 'guest' || token === null) {
+    return;
+  }
+  try {
+    const { signInMethod } = await api.request('get', '/account');
+    await session.mutex.runExclusive(async () => {
+      if (signInMethod !== 'guest' && session.getState().owner === owner) {
+        await updateOwner(services, { ...owner, signInMethod });
+      }
+    });
+  } catch (error) {
+    // A sign-in is the remedy for a refused token, so it must continue.
+    if (!hasErrorCode(error, 'unauthorized')) {
+      throw error;
+    }
+  }
 }
 
 /** The server merges its own copy of the guest, which would undo a deletion that is still queued. */
@@ -75,6 +103,7 @@ async function signInWithIdentity(
   verifyIdentity: (sendRequest: RequestFunction) => Promise<ApiSchemas['SignInResult']>,
 ): Promise<VerifiedSignIn> {
   const { httpClient, session } = services;
+  await detectGuestUpgrade(services);
   await flushGuestRecords(services);
   return session.mutex.runExclusive(async () => {
     const { owner, token } = session.getState();
