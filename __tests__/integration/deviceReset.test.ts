@@ -3,6 +3,7 @@ import { deleteAccount } from '../../src/services/account/accountDeletion';
 import { getLastResetReason } from '../../src/services/account/deviceReset';
 import { forceSignOut, signOut } from '../../src/services/account/signOut';
 import { createTransport } from '../../src/services/api/transport';
+import { fetchGroupRankings } from '../../src/services/groups';
 import { completeOnboarding } from '../../src/services/onboarding';
 import { saveRecords } from '../../src/services/records';
 import {
@@ -155,5 +156,13 @@ describe('edge case: deleted elsewhere', () => {
     expect(routes).toEqual(['post /sync/logs']);
     expect(await readStudyData(phone)).toEqual(NO_STUDY_DATA);
     expect(await getLastResetReason(phone)).toBe('deletedElsewhere');
+  });
+
+  test('creates no guest account when the Groups tab is the first to find out', async () => {
+    await deleteAccount(tablet);
+
+    await expect(fetchGroupRankings(phone)).rejects.toMatchObject({ code: 'account_deleted' });
+
+    expect(phone.session.getState().owner).toBeNull();
   });
 });

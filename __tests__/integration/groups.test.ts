@@ -7,19 +7,12 @@ import {
   leaveGroup,
 } from '../../src/services/groups';
 import { updateProfile } from '../../src/services/profile';
-import {
-  createAccountDevices,
-  createDevice,
-  getEmail,
-  runBeforeResponse,
-  signInAs,
-} from '../support/devices';
+import { createAccountDevices, getEmail, runBeforeResponse, signInAs } from '../support/devices';
+import { createPremiumDevice } from '../support/premium';
 import { gradeCard } from '../support/services';
 
-async function createPremiumDevice(nickname) {
-  const device = await createDevice();
-  const { data } = await device.httpClient.post('/dev/activation-codes', { productId: 'yearly' });
-  await device.api.request('post', '/entitlement/redeem', { body: data });
+async function createMember(nickname) {
+  const device = await createPremiumDevice();
   await updateProfile(device, { nickname });
   return device;
 }
@@ -34,8 +27,8 @@ let member;
 let group;
 
 beforeEach(async () => {
-  owner = await createPremiumDevice('Owl27');
-  member = await createPremiumDevice('DeskLamp');
+  owner = await createMember('Owl27');
+  member = await createMember('DeskLamp');
   group = await createGroup(owner, 'Early Risers');
   await joinGroup(member, group.inviteCode);
 });

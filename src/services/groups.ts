@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
 import { getWeekStart } from '../domain/calendar';
 import { trackEvent } from './analytics';
 import { hasErrorCode } from './api/apiError';
@@ -19,10 +18,19 @@ function ignoreNotFound(error: unknown): undefined {
   }
 }
 
+/**
+ * The other members' counts do not depend on a successful sync. After a device reset, however, a
+ * further request would create a guest account.
+ */
+function rethrowSessionEnd(error: unknown): void {
+  if (hasErrorCode(error, 'account_deleted', 'session_changed')) {
+    throw error;
+  }
+}
+
 /** Syncs first, so that the learner's own latest reviews count. */
 export async function fetchGroupRankings({ api, clock, sync }: Services): Promise<GroupRanking[]> {
-  // Settings reports a failed sync, and the other members' counts do not depend on it.
-  await sync.syncNow().catch(noop);
+  await sync.syncNow().catch(rethrowSessionEnd);
   const { groups } = await api.request('get', '/groups');
   const query = { weekStart: getWeekStart(getToday(clock)) };
   const rankings = await Promise.all(

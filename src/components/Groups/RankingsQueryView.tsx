@@ -1,11 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ServerQuery } from '../../hooks/queries/useServerQuery';
 import { describeError } from '../../i18n/errorDescriptions';
-import { InlineBanner } from '../InlineBanner';
 import { LoadingPlaceholder, PlaceholderList } from '../LoadingPlaceholder';
-import { OfflineBanner } from '../OfflineBanner';
+import { ServerQueryBanner } from '../ServerQueryBanner';
 import { StateView } from '../StateView';
 
 interface RankingsQueryViewProps<Data> {
@@ -28,15 +26,7 @@ export function RankingsQueryView<Data>({
   if (data !== undefined) {
     return (
       <>
-        {query.isUnreachable && <OfflineBanner message={t('groups.offline.banner')} />}
-        {!query.isUnreachable && errorMessage !== null && (
-          <InlineBanner
-            icon={CircleAlert}
-            tone="warning"
-            message={errorMessage}
-            action={retryAction}
-          />
-        )}
+        <ServerQueryBanner query={query} offlineMessage={t('groups.offline.banner')} />
         {children(data)}
       </>
     );
