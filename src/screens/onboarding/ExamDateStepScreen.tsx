@@ -7,7 +7,7 @@ import { StepAppBar } from '../../components/Onboarding/StepAppBar';
 import { StepLayout } from '../../components/Onboarding/StepLayout';
 import type { LocalDate } from '../../domain/calendar';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
-import { updateProfile } from '../../services/profile';
+import { saveOnboardingChoice } from '../../services/onboarding';
 import { useProfile } from '../../store/learnerStore';
 
 export function ExamDateStepScreen(): ReactElement {
@@ -15,9 +15,12 @@ export function ExamDateStepScreen(): ReactElement {
   const navigation = useNavigation();
   const storedDate = useProfile().examDate;
   const [selectedDate, setSelectedDate] = useState(storedDate);
-  const profileUpdate = useLocalMutation(updateProfile);
-  const submitExamDate = (examDate: LocalDate | null): void =>
-    profileUpdate.mutate({ examDate }, { onSuccess: () => navigation.navigate('SubjectsStep') });
+  const { mutate: submitExamDate } = useLocalMutation(
+    async (services, examDate: LocalDate | null) => {
+      await saveOnboardingChoice(services, 'examDate', examDate);
+      navigation.navigate('SubjectsStep');
+    },
+  );
 
   return (
     <StepLayout

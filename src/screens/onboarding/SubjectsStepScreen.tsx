@@ -7,8 +7,7 @@ import { StepLayout } from '../../components/Onboarding/StepLayout';
 import { SubjectPicker } from '../../components/SubjectPicker';
 import type { SubjectId } from '../../domain/catalog';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
-import { completeOnboarding } from '../../services/onboarding';
-import { updateProfile } from '../../services/profile';
+import { completeOnboarding, saveOnboardingChoice } from '../../services/onboarding';
 import { useAccount } from '../../store/authStore';
 import { useProfile } from '../../store/learnerStore';
 
@@ -18,8 +17,8 @@ export function SubjectsStepScreen(): ReactElement {
   const account = useAccount();
   const storedIds = useProfile().preferredSubjectIds;
   const [selectedIds, setSelectedIds] = useState(storedIds);
-  const submission = useLocalMutation(async (services, preferredSubjectIds: SubjectId[]) => {
-    await updateProfile(services, { preferredSubjectIds });
+  const submission = useLocalMutation(async (services, subjectIds: SubjectId[]) => {
+    await saveOnboardingChoice(services, 'preferredSubjectIds', subjectIds);
     if (account.status === 'signedIn') {
       await completeOnboarding(services);
     } else {
