@@ -1,5 +1,7 @@
+import { createMemoryStorage } from '../../dev/standIns/device';
 import { calculateUtcOffsetMinutes, createClock } from '../../src/native/clock';
 import { createHttpClient } from '../../src/native/httpClient';
+import { createPermissionTracker } from '../../src/native/permissionTracker';
 import { createPressDispatcher } from '../../src/native/pressDispatcher';
 import { createWakeLock } from '../../src/native/wakeLock';
 
@@ -20,6 +22,41 @@ describe('clock', () => {
     timeZone = 'Asia/Kathmandu';
 
     expect(clock.getUtcOffsetMinutes()).toBe(345);
+  });
+
+  test.each([
+    ['2027-11-07T05:59:00.000Z', -240],
+    ['2027-11-07T06:00:00.000Z', -300],
+  ])('returns the offset of the instant %s, not the current one', (timestamp, expectedMinutes) => {
+    let timeZone = 'Asia/Seoul';
+    const clock = createClock(() => timeZone);
+
+    timeZone = 'America/New_York';
+
+    expect(clock.getUtcOffsetMinutes(Date.parse(timestamp))).toBe(expectedMinutes);
+  });
+});
+
+describe('notification permission', () => {
+  const createTracker = (systemStatus, storage = createMemoryStorage()) =>
+    createPermissionTracker(
+      { getPermission: async () => systemStatus, requestPermission: async () => systemStatus },
+      storage,
+    );
+
+  test.each([
+    ['denied', 'undetermined'],
+    ['granted', 'granted'],
+  ])('reports %s as %s before the first request', async (systemStatus, expectedStatus) => {
+    expect(await createTracker(systemStatus).getPermission()).toBe(expectedStatus);
+  });
+
+  test('reports a refused request as denied after a relaunch', async () => {
+    const storage = createMemoryStorage();
+
+    await createTracker('denied', storage).requestPermission();
+
+    expect(await createTracker('denied', storage).getPermission()).toBe('denied');
   });
 });
 

@@ -1,10 +1,9 @@
 import { memoize } from 'es-toolkit/function';
+import { MS_PER_MINUTE } from '../domain/calendar';
 import type { Clock } from '../types/device';
 
 // React Native defines this global but publishes no type for it.
 declare const performance: { now(): number };
-
-const MS_PER_MINUTE = 60_000;
 
 const getDateTimeFormat = memoize(
   (timeZone: string) =>
@@ -33,12 +32,12 @@ export function createClock(getTimeZone: () => string): Clock {
   return {
     getEpochMs: () => Date.now(),
     getMonotonicMs: () => performance.now(),
-    getUtcOffsetMinutes() {
+    getUtcOffsetMinutes(epochMs = Date.now()) {
       const timeZone = getTimeZone();
       // In Hermes, Date keeps the offset of the time zone in which the process started.
       return timeZone === launchTimeZone
-        ? -new Date().getTimezoneOffset()
-        : calculateUtcOffsetMinutes(Date.now(), timeZone);
+        ? -new Date(epochMs).getTimezoneOffset()
+        : calculateUtcOffsetMinutes(epochMs, timeZone);
     },
     getTimeZone,
   };

@@ -20,6 +20,7 @@ import { createWakeLock } from './wakeLock';
 
 /** Call once, at the top level of the entry file: it registers listeners for the whole process. */
 export function createNativeServices(): PlatformServices {
+  const settingsStorage = createAsyncStorage('settings');
   return {
     appleSignIn,
     catalogSeed: bundledCatalogSeed,
@@ -31,9 +32,9 @@ export function createNativeServices(): PlatformServices {
     openSqlConnection,
     operatingSystem,
     photoGateway,
-    pushGateway: createPushGateway(),
+    pushGateway: createPushGateway(settingsStorage),
     secureStorage,
-    settingsStorage: createAsyncStorage('settings'),
+    settingsStorage,
     shareGateway,
     wakeLock: createWakeLock(activateKeepAwake, deactivateKeepAwake),
   };

@@ -7,8 +7,9 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
-import type { PermissionStatus } from '../types/device';
+import type { KeyValueStorage, PermissionStatus } from '../types/device';
 import type { LocalNotification, PushGateway } from '../types/pushGateway';
+import { createPermissionTracker } from './permissionTracker';
 import { createPressDispatcher } from './pressDispatcher';
 
 const CHANNEL_ID = 'reminders';
@@ -52,7 +53,7 @@ async function scheduleNotification(
   );
 }
 
-export function createPushGateway(): PushGateway {
+export function createPushGateway(storage: KeyValueStorage): PushGateway {
   const dispatcher = createPressDispatcher();
 
   function handlePress(notification: Notification | undefined): void {
@@ -71,8 +72,13 @@ export function createPushGateway(): PushGateway {
   notifee.onBackgroundEvent(handleEvent);
 
   return {
-    getPermission: async () => getPermissionStatus(await notifee.getNotificationSettings()),
-    requestPermission: async () => getPermissionStatus(await notifee.requestPermission()),
+    ...createPermissionTracker(
+      {
+        getPermission: async () => getPermissionStatus(await notifee.getNotificationSettings()),
+        requestPermission: async () => getPermissionStatus(await notifee.requestPermission()),
+      },
+      storage,
+    ),
     schedule: scheduleNotification,
     cancel: () => notifee.cancelTriggerNotifications(),
     subscribeToPresses(listener) {

@@ -11,7 +11,7 @@ export interface LocalNotification {
 
 /** Local scheduled notifications. */
 export interface PushGateway {
-  /** Never prompts. Android cannot tell `undetermined` from `denied`, and reports `denied`. */
+  /** Never prompts. */
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Rejects when `epochMs` is not in the future. At most 50 notifications may be pending. */
