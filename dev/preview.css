@@ -34,6 +34,9 @@ body,
 #root {
   display: flex;
   flex-direction: column;
+}
+
+body {
   /* The browser's equivalent of lineBreakStrategyIOS="hangul-word". */
   word-break: keep-all;
 }
