@@ -68,6 +68,30 @@ describe('Anki exports', () => {
     expect(parseSides(text)).toEqual([['ZPD', 'A & B\nC']]);
   });
 
+  it.each([
+    ['no header', ''],
+    ['no #html line', '#separator:tab\n'],
+    ['an #html line padded by a spreadsheet', '#html:true,\n'],
+  ])('reduces HTML to text with %s', (_, header) => {
+    expect(parseSides(`${header}<b>ZPD</b>\tA<br>B\nAlpha\tp &lt; .05`)).toEqual([
+      ['ZPD', 'A\nB'],
+      ['Alpha', 'p < .05'],
+    ]);
+  });
+
+  it.each([
+    ['#html:false', '#html:false\n'],
+    ['a spreadsheet heading row', 'Front\tBack\n'],
+  ])('keeps markup as text after %s', (_, header) => {
+    expect(parseSides(`${header}Line break\t<br>`)).toEqual([['Line break', '<br>']]);
+  });
+
+  it('reads cloze deletions with no header', () => {
+    expect(parseSides('{{c1::Piaget}} described schemas\t')).toEqual([
+      ['____ described schemas', 'Piaget'],
+    ]);
+  });
+
   it('omits the guid, note type, deck and tags columns', () => {
     const header = '#guid column:1\n#notetype column:2\n#deck column:3\n#tags column:6\n';
     expect(parseSides(`${header}"a#1"\tBasic\tExam\tZPD\tVygotsky\ttag`)).toEqual([

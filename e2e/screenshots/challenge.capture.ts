@@ -3,6 +3,7 @@ import {
   answerQuestion,
   answerQuestions,
   ENDED_TRIAL,
+  freezeMonotonicClock,
   quitChallenge,
   showNextQuestion,
   startChallenge,
@@ -98,6 +99,29 @@ test('comparison and blank challenges', async ({ app, page }) => {
   await answerQuestion(app, 'wrong');
   await captureRunningScreen(page, 'challenge-save-failed');
 });
+
+// A run keeps the language in which it started, so Korean cards need runs of their own.
+for (const mode of ['mcq', 'compare', 'blank']) {
+  test(`${mode} challenge started in Korean`, async ({ app, page }) => {
+    const challengeSetup = { subjectIds: ['psychology'], difficulty: 2, mode };
+    await app.launchOnboarded({ settings: { language: 'ko', challengeSetup } });
+    await freezeMonotonicClock(app);
+    await app.press('점심 · 1분 챌린지');
+    await app.press('60초 시작');
+    await expect(page.getByRole('timer')).toBeVisible();
+    await captureRunningScreen(page, `challenge-korean-${mode}`);
+    if (mode === 'blank') {
+      await page.getByRole('textbox').fill('기계적 암기');
+      await page.getByRole('textbox').press('Enter');
+    } else {
+      await page.getByTestId('answer-option').first().press('Enter');
+    }
+    await captureRunningScreen(page, `challenge-korean-${mode}-feedback`);
+    await advanceTime(app, 60_000);
+    await expect(page.getByRole('timer')).toBeHidden();
+    await captureScreen(page, `challenge-korean-${mode}-result`);
+  });
+}
 
 test('challenge states', async ({ app, page }) => {
   await app.launchOnboarded();

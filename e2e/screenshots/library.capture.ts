@@ -40,6 +40,27 @@ test('Library and recall', async ({ app, page }) => {
   await captureScreen(page, 'library-filter-empty');
 });
 
+test('recall run', async ({ app, page }) => {
+  await app.launchOnboarded();
+  await openLibraryItem(app, /^Research/);
+  await app.press('Key-point recall');
+  const progress = await app.getText(/^1 \/ \d+$/).textContent();
+  const theoryCount = Number(progress.split(' / ')[1]);
+  await captureScreen(page, 'recall-run');
+  for (let number = 1; number <= theoryCount; number += 1) {
+    await expect(app.getText(`${number} / ${theoryCount}`)).toBeVisible();
+    if (number <= 3) {
+      await app.press('Show key points');
+      await page.getByRole('checkbox').first().click();
+      await app.press(/^Save/);
+    } else {
+      await app.getButton('Skip').press('Enter');
+    }
+  }
+  await expect(app.getButton(/^Done$/)).toBeVisible();
+  await captureScreen(page, 'recall-run-summary');
+});
+
 test('Library loading and error', async ({ app, page }) => {
   await app.launchOnboarded();
   await page.evaluate(() => window.preview.sqlConnection.pauseStatements('AS theoryCount'));
@@ -68,6 +89,15 @@ test('own cards', async ({ app, page }) => {
   await captureScreen(page, 'own-cards-preview');
   await app.press('Add 2 cards');
   await captureScreen(page, 'own-cards');
+  await app.getButton('Edit card').first().click();
+  await fillField(app, 'Back', '지방 관학');
+  await captureScreen(page, 'own-cards-edit');
+  await app.press('Delete card');
+  await captureScreen(page, 'own-cards-delete');
+  await app.press('Cancel');
+  await app.press(/^Back$/);
+  await captureScreen(page, 'own-cards-discard');
+  await app.press('Discard');
   await app.press('Export my data');
   await captureScreen(page, 'own-cards-export');
 });

@@ -1,11 +1,11 @@
+import type { LocalDate } from '../domain/calendar';
 import type { Card, Language } from '../domain/catalog';
 import type { ReviewLog } from '../domain/reviewLog';
 import type { Database } from './database';
 import { LOG_COLUMNS, parseLogRow } from './reviewLogRepository';
 import type { SqlRow } from './sql';
 
-// The native driver serializes a whole result set at once.
-const LOG_PAGE_SIZE = 5000;
+const LOG_PAGE_SIZE = 1000;
 
 export type CardLabel = Pick<Card, 'id' | 'subjectId' | 'prompt' | 'answer'>;
 
@@ -37,16 +37,21 @@ export async function getCardLabelsById(
   return new Map(labels.map(label => [label.id, label]));
 }
 
-/** Lists every log, voided ones included, in id order. */
-export async function listAllLogs(database: Database): Promise<ReviewLog[]> {
-  const logs: ReviewLog[] = [];
-  let page: SqlRow<ReviewLog>[];
-  do {
-    page = await database.selectRows(
-      `SELECT ${LOG_COLUMNS} FROM review_logs WHERE id > ? ORDER BY id LIMIT ${LOG_PAGE_SIZE}`,
-      [logs.at(-1)?.id ?? ''],
-    );
-    logs.push(...page.map(parseLogRow));
-  } while (page.length === LOG_PAGE_SIZE);
-  return logs;
+/**
+ * Lists about LOG_PAGE_SIZE logs dated after `afterDate`, voided ones included, by local date. A
+ * page holds whole dates, so its last date is the next `afterDate`. Null starts at the first log.
+ */
+export async function listLogPage(
+  database: Database,
+  afterDate: LocalDate | null,
+): Promise<ReviewLog[]> {
+  const rows = await database.selectRows<SqlRow<ReviewLog>>(
+    `SELECT ${LOG_COLUMNS} FROM review_logs
+    WHERE local_date > ?1 AND local_date <= (SELECT max(local_date) FROM
+      (SELECT local_date FROM review_logs WHERE local_date > ?1
+        ORDER BY local_date LIMIT ${LOG_PAGE_SIZE}))
+    ORDER BY local_date`,
+    [afterDate ?? ''],
+  );
+  return rows.map(parseLogRow);
 }

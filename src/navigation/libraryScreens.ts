@@ -14,9 +14,9 @@ export const LIBRARY_SCREENS = {
   Subject: SubjectScreen,
   LibrarySearch: LibrarySearchScreen,
   Bookmarks: BookmarksScreen,
-  Recall: RecallScreen,
+  Recall: { screen: RecallScreen, options: { gestureEnabled: false } },
   OwnCards: OwnCardsScreen,
   OwnCardEditor: OwnCardEditorScreen,
   CardImport: CardImportScreen,
   DataExport: DataExportScreen,
-};
+} as const;

@@ -1,5 +1,6 @@
 import { findRecordValue } from '../database/recordRepository';
 import type { CardAnnotations } from '../domain/cardAnnotations';
+import { cleanCardText } from '../domain/ownCard';
 import { saveRecords } from './records';
 import type { Services } from './services';
 
@@ -17,7 +18,7 @@ export async function getCardAnnotations(
 
 /** A blank `text` deletes the note. */
 export function saveNote(services: Services, cardId: string, text: string): Promise<void> {
-  return saveRecords(services, [{ kind: 'note', key: cardId, value: text.trim() || null }]);
+  return saveRecords(services, [{ kind: 'note', key: cardId, value: cleanCardText(text) || null }]);
 }
 
 export interface CardFlagChange {

@@ -6,6 +6,7 @@ import {
   listCardReports,
 } from '../database/cardReportRepository';
 import type { CardReport } from '../domain/cardReport';
+import { cleanCardText } from '../domain/ownCard';
 import type { Services } from './services';
 
 /** A report leaves the queue once the server acknowledges it. One failure does not hold up the rest. */
@@ -24,6 +25,8 @@ export async function submitCardReport(
   services: Services,
   report: Omit<CardReport, 'id'>,
 ): Promise<void> {
-  await services.database.commitStatements(buildCardReportInsert({ id: createUuid(), ...report }));
+  await services.database.commitStatements(
+    buildCardReportInsert({ ...report, id: createUuid(), comment: cleanCardText(report.comment) }),
+  );
   uploadCardReports(services).catch(noop);
 }

@@ -2,13 +2,13 @@ import { sortBy } from 'es-toolkit/array';
 import {
   getCardLabelsById,
   getExportCounts,
-  listAllLogs,
+  listLogPage,
   type ExportCounts,
 } from '../database/exportRepository';
 import { getRecordValues } from '../database/recordRepository';
 import type { Language } from '../domain/catalog';
-import { formatCsv, type CsvCell } from '../domain/csv';
-import { sortEffectiveLogs } from '../domain/reviewLog';
+import { formatCsvRow, joinCsvRows } from '../domain/csv';
+import { sortEffectiveLogs, type ReviewLog } from '../domain/reviewLog';
 import { GRADE_NAMES } from '../domain/scheduler';
 import { en } from '../locales/en';
 import { ko } from '../locales/ko';
@@ -19,7 +19,7 @@ export type ExportKind = keyof ExportCounts;
 
 interface ExportTable {
   columns: (keyof typeof en.ownCards.export.columns)[];
-  rows: CsvCell[][];
+  csvRows: string[];
 }
 
 const LOCALES = { en, ko };
@@ -41,7 +41,10 @@ async function loadCardFormatter(
 async function buildCardTable(services: Services, language: Language): Promise<ExportTable> {
   const formatCard = await loadCardFormatter(services, language);
   const ownCards = await getRecordValues(services.database, 'ownCard');
-  return { columns: [...CARD_COLUMNS], rows: [...ownCards.keys()].sort().map(formatCard) };
+  return {
+    columns: [...CARD_COLUMNS],
+    csvRows: [...ownCards.keys()].sort().map(cardId => formatCsvRow(formatCard(cardId))),
+  };
 }
 
 async function buildNoteTable(services: Services, language: Language): Promise<ExportTable> {
@@ -49,10 +52,9 @@ async function buildNoteTable(services: Services, language: Language): Promise<E
   const notes = await getRecordValues(services.database, 'note');
   return {
     columns: [...CARD_COLUMNS, 'note'],
-    rows: sortBy([...notes], [([cardId]) => cardId]).map(([cardId, note]) => [
-      ...formatCard(cardId),
-      note,
-    ]),
+    csvRows: sortBy([...notes], [([cardId]) => cardId]).map(([cardId, note]) =>
+      formatCsvRow([...formatCard(cardId), note]),
+    ),
   };
 }
 
@@ -60,10 +62,10 @@ async function buildHistoryTable(services: Services, language: Language): Promis
   const formatCard = await loadCardFormatter(services, language);
   const { grades } = LOCALES[language].common;
   const { modes, results } = LOCALES[language].ownCards.export;
-  const rows = sortEffectiveLogs(await listAllLogs(services.database)).map(log => {
+  const formatLog = (log: ReviewLog): string => {
     const [subject, front] = formatCard(log.cardId);
     const challengeResult = log.correct ? results.correct : results.wrong;
-    return [
+    return formatCsvRow([
       log.localDate,
       log.localHour,
       subject,
@@ -74,8 +76,16 @@ async function buildHistoryTable(services: Services, language: Language): Promis
       log.msTaken / 1000,
       log.at,
       log.cardId,
-    ];
-  });
+    ]);
+  };
+
+  // Each page is formatted before the next is read, so the JS thread is free between pages.
+  const csvPages: string[][] = [];
+  let logs = await listLogPage(services.database, null);
+  while (logs.length > 0) {
+    csvPages.push(sortEffectiveLogs(logs).map(formatLog));
+    logs = await listLogPage(services.database, logs[logs.length - 1].localDate);
+  }
   return {
     columns: [
       'date',
@@ -89,7 +99,7 @@ async function buildHistoryTable(services: Services, language: Language): Promis
       'instant',
       'cardId',
     ],
-    rows,
+    csvRows: csvPages.flat(),
   };
 }
 
@@ -104,10 +114,10 @@ export async function shareExport(
   services: Services,
   { kind, language }: { kind: ExportKind; language: Language },
 ): Promise<void> {
-  const { columns, rows } = await TABLE_BUILDERS[kind](services, language);
+  const { columns, csvRows } = await TABLE_BUILDERS[kind](services, language);
   const headings = columns.map(column => LOCALES[language].ownCards.export.columns[column]);
   await services.shareGateway.shareCsv(
     `chalkdeck-${kind}-${getToday(services.clock)}`,
-    formatCsv([headings, ...rows]),
+    joinCsvRows([formatCsvRow(headings), ...csvRows]),
   );
 }

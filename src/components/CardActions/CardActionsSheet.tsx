@@ -6,8 +6,7 @@ import type { Card } from '../../domain/catalog';
 import { useCardAnnotations } from '../../hooks/queries/useCardAnnotations';
 import { saveNote } from '../../services/cardAnnotations';
 import { showSnackbar } from '../../store/snackbarStore';
-import { BottomSheet } from '../BottomSheet';
-import { InlineBanner } from '../InlineBanner';
+import { FormSheet } from '../FormSheet';
 import { PlaceholderList } from '../LoadingPlaceholder';
 import { QueryView } from '../QueryView';
 import { CardActionMenu } from './CardActionMenu';
@@ -26,7 +25,6 @@ export function CardActionsSheet({
   const annotationsQuery = useCardAnnotations(card.id);
   const [form, setForm] = useState<'note' | 'report' | null>(null);
   const [isDirty, setIsDirty] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function finishAction(message: string): void {
     onClose();
@@ -70,20 +68,14 @@ export function CardActionsSheet({
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t(form === null ? 'cardActions.title' : `cardActions.${form}.title`)}
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      isDirty={isDirty}
+      onClose={onClose}
     >
-      {isDirty && isConfirmingDiscard && (
-        <InlineBanner
-          tone="warning"
-          message={t('cardActions.discardQuestion')}
-          action={{ label: t('cardActions.discard'), onPress: onClose }}
-        />
-      )}
       <QueryView query={annotationsQuery} placeholder={<PlaceholderList rowCount={4} />}>
         {renderContent}
       </QueryView>
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -22,7 +22,7 @@ import { AppBar, ScreenContainer, ScreenScroll } from '../Screen';
 import { SectionHeader } from '../SectionHeader';
 import { StateView } from '../StateView';
 import { MistakeRow } from './MistakeRow';
-import { SaveFailureBanner } from './SaveFailureBanner';
+import { SaveFailureBanner } from '../SaveFailureBanner';
 import { ScoreCard } from './ScoreCard';
 
 // The result replaces a question without warning, so the delay must exceed a reaction time.

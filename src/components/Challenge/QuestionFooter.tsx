@@ -8,7 +8,7 @@ import { ButtonRow } from '../ButtonRow';
 import { TapGuard } from '../TapGuard';
 import { FeedbackPanel } from './FeedbackPanel';
 import type { QuestionProps } from './QuestionView';
-import { SaveFailureBanner } from './SaveFailureBanner';
+import { SaveFailureBanner } from '../SaveFailureBanner';
 
 function QuestionActions({ challenge, question }: QuestionProps): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { BottomSheet } from '../BottomSheet';
 import { InlineBanner } from '../InlineBanner';
 
@@ -21,8 +22,13 @@ export function FormSheet({
   if (isCloseRequested && !isDirty) {
     setIsCloseRequested(false);
   }
+  const requestClose = (): void => {
+    // With the keyboard open, the top of the sheet may be scrolled out of view.
+    Keyboard.dismiss();
+    setIsCloseRequested(true);
+  };
   return (
-    <BottomSheet title={title} onClose={isDirty ? () => setIsCloseRequested(true) : onClose}>
+    <BottomSheet title={title} onClose={isDirty ? requestClose : onClose}>
       {isCloseRequested && (
         <InlineBanner
           tone="warning"

@@ -8,7 +8,7 @@ import { createOwnCards } from '../../services/ownCards';
 import { showSnackbar } from '../../store/snackbarStore';
 import { ButtonRow } from '../ButtonRow';
 import { AppBar, ScreenContainer } from '../Screen';
-import { DiscardGuard } from './DiscardGuard';
+import { DiscardGuard } from '../DiscardGuard';
 import { OwnCardFields } from './OwnCardFields';
 
 export function NewCardEditor({ subjectId }: { subjectId: SubjectId }): ReactElement {

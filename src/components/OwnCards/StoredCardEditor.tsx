@@ -9,7 +9,7 @@ import { showSnackbar } from '../../store/snackbarStore';
 import { Button } from '../Button';
 import { AppBar, ScreenContainer } from '../Screen';
 import { DeleteCardButton } from './DeleteCardButton';
-import { DiscardGuard } from './DiscardGuard';
+import { DiscardGuard } from '../DiscardGuard';
 import { OwnCardFields } from './OwnCardFields';
 
 interface StoredCardEditorProps {

@@ -10,7 +10,7 @@ import { layout } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
-import { DiscardGuard } from '../OwnCards/DiscardGuard';
+import { DiscardGuard } from '../DiscardGuard';
 import { ScreenContainer, ScreenScroll } from '../Screen';
 import { SectionHeader } from '../SectionHeader';
 import { SubjectBadge } from '../SubjectBadge';

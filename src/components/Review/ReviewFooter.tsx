@@ -4,7 +4,7 @@ import type { CardAttempt, ReviewState } from '../../store/reviewStore';
 import { layout } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { InlineBanner } from '../InlineBanner';
+import { SaveFailureBanner } from '../SaveFailureBanner';
 import { TapGuard } from '../TapGuard';
 import { GradeBar } from './GradeBar';
 import { RevealActions } from './RevealActions';
@@ -19,13 +19,7 @@ export function ReviewFooter({ review, attempt, isGraded }: ReviewFooterProps): 
   const { t } = useTranslation();
   return (
     <TapGuard key={`${attempt.id}:${attempt.isRevealed}`} style={layout.stack}>
-      {review.retryFailedStep && (
-        <InlineBanner
-          tone="danger"
-          message={t('review.saveFailed')}
-          action={{ label: t('common.tryAgain'), onPress: review.retryFailedStep }}
-        />
-      )}
+      {review.retryFailedStep && <SaveFailureBanner onRetry={review.retryFailedStep} />}
       {!attempt.isRevealed && (
         <RevealActions
           attempt={attempt}

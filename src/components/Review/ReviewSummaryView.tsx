@@ -14,6 +14,7 @@ import { Artwork } from '../Artwork';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { InlineBanner } from '../InlineBanner';
+import { SaveFailureBanner } from '../SaveFailureBanner';
 import { ScreenContainer, ScreenScroll } from '../Screen';
 import { SectionHeader } from '../SectionHeader';
 import { TapGuard } from '../TapGuard';
@@ -66,7 +67,7 @@ export function ReviewSummaryView({ review, onDone }: ReviewSummaryViewProps): R
             <IconButton icon={Undo2} label={t('review.undo')} onPress={review.undoGrade} />
           </View>
         </View>
-        {review.retryFailedStep && <InlineBanner tone="danger" message={t('review.saveFailed')} />}
+        {review.retryFailedStep && <SaveFailureBanner onRetry={review.retryFailedStep} />}
         {remainingCardCount === 0 && (
           <InlineBanner
             tone="warning"

@@ -19,10 +19,18 @@ const TABLE_CELL_TAG = /^t[dh]$/;
 const HIDDEN_TAG = /^(style|script)$/;
 const SOUND_REFERENCE = /\[sound:[^\][]*\]/g;
 const CLOZE_DELETION = /\{\{c\d+::([^{}]*)\}\}/g;
+// A lone opening tag or `&amp;` is not enough, because people also type those as text.
+const ANKI_MARKUP =
+  /<br ?\/?>|<\/(div|p|span|font|b|i|u|strong|em|su[bp]|li)>|<img src=|&nbsp;|\[sound:|\{\{c\d+::/i;
+
+export function containsAnkiMarkup(text: string): boolean {
+  return ANKI_MARKUP.test(text);
+}
 
 export interface AnkiHeader {
   lineCount: number;
   delimiter: string | undefined;
+  /** Inferred from the content when there is no `#html` line. */
   hasHtml: boolean;
   /** Zero-based indexes of the guid, note type, deck and tags columns. */
   metadataColumns: number[];
@@ -49,10 +57,12 @@ export function parseAnkiHeader(lines: string[]): AnkiHeader {
       break;
     }
   }
+  const htmlValue = values.get('html')?.trim().toLowerCase();
   return {
     lineCount,
     delimiter: findDelimiter(values.get('separator')),
-    hasHtml: values.get('html')?.trim().toLowerCase() === 'true',
+    hasHtml:
+      htmlValue === undefined ? lines.some(containsAnkiMarkup) : htmlValue.startsWith('true'),
     metadataColumns: [...values]
       .filter(([key]) => key.endsWith(' column'))
       .map(([, value]) => parseInt(value, 10) - 1),

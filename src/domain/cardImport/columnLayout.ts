@@ -9,6 +9,7 @@ const BACK_HEADING =
 const SUBJECT_HEADING = /^(subject|과목)$/;
 
 export interface ColumnLayout {
+  hasHeadingRow: boolean;
   cardRows: DelimitedRow[];
   frontIndex: number;
   backIndex: number;
@@ -40,6 +41,7 @@ export function detectColumnLayout(rows: DelimitedRow[]): ColumnLayout {
     const backIndex = findColumn(headingRow, BACK_HEADING);
     if (frontIndex >= 0 && backIndex >= 0) {
       return {
+        hasHeadingRow: true,
         cardRows: rows.filter(
           row =>
             row.lineNumber > headingRow.lineNumber && row.cells.join() !== headingRow.cells.join(),
@@ -53,6 +55,7 @@ export function detectColumnLayout(rows: DelimitedRow[]): ColumnLayout {
   }
   const frontIndex = findFrontIndex(rows);
   return {
+    hasHeadingRow: false,
     cardRows: rows,
     frontIndex,
     backIndex: frontIndex + 1,

@@ -2,12 +2,13 @@ import { compact } from 'es-toolkit/array';
 import { removeFormulaEscape } from '../csv';
 import { cleanCardText, findCardProblem, type CardProblem, type CardSides } from '../ownCard';
 import {
+  containsAnkiMarkup,
   convertClozeDeletions,
   convertHtmlToText,
   parseAnkiHeader,
   type AnkiHeader,
 } from './ankiFormat';
-import { detectColumnLayout } from './columnLayout';
+import { detectColumnLayout, type ColumnLayout } from './columnLayout';
 import { detectDelimiter, parseRows, splitSemicolonRows, type DelimitedRow } from './delimitedRows';
 
 export const MAX_IMPORT_ROW_COUNT = 5000;
@@ -51,8 +52,8 @@ function convertAnkiRows(rows: DelimitedRow[], header: AnkiHeader): PastedRow[] 
   });
 }
 
-function convertTableRows(rows: DelimitedRow[], delimiter: string): PastedRow[] {
-  const { cardRows, frontIndex, backIndex, backEndIndex, subjectIndex } = detectColumnLayout(rows);
+function convertTableRows(layout: ColumnLayout, delimiter: string): PastedRow[] {
+  const { cardRows, frontIndex, backIndex, backEndIndex, subjectIndex } = layout;
   // Quizlet does not quote a definition that contains its delimiter, so joining restores it.
   const backSeparator = delimiter === '\t' ? '\n' : delimiter;
   return cardRows.map(row => {
@@ -89,9 +90,13 @@ export function parsePastedRows(pastedText: string): PastedRow[] | null {
   if (rows.length === MAX_READ_ROW_COUNT) {
     return null;
   }
-  const pastedRows =
-    ankiHeader.lineCount > 0
-      ? convertAnkiRows(rows, ankiHeader)
-      : convertTableRows(rows, delimiter);
+  const layout = detectColumnLayout(rows);
+  // Older versions of Anki write tab-separated fields with no header lines.
+  const isAnkiExport =
+    ankiHeader.lineCount > 0 ||
+    (delimiter === '\t' && !layout.hasHeadingRow && containsAnkiMarkup(text));
+  const pastedRows = isAnkiExport
+    ? convertAnkiRows(rows, ankiHeader)
+    : convertTableRows(layout, delimiter);
   return pastedRows.length > MAX_IMPORT_ROW_COUNT ? null : pastedRows;
 }

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DiscardGuard } from '../../components/OwnCards/DiscardGuard';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { ImportPreview } from '../../components/OwnCards/ImportPreview';
 import { PasteForm } from '../../components/OwnCards/PasteForm';
 import { SUBJECT_IDS, type SubjectId } from '../../domain/catalog';

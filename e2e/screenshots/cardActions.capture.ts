@@ -1,0 +1,36 @@
+import { expect, test } from '../support/fixtures';
+import { failStatements, openLibraryItem } from '../support/libraryDriver';
+import { captureScreen } from './captureScreen';
+
+test('card actions and bookmarks', async ({ app, page }) => {
+  await app.launchOnboarded();
+  await openLibraryItem(app, /^Bookmarks/);
+  await captureScreen(page, 'bookmarks-empty');
+  await app.press(/^Back$/);
+  await app.openTab('Home');
+  await app.press('Start review');
+  await app.press('Card actions');
+  await expect(app.getButton('Add a note')).toBeVisible();
+  await captureScreen(page, 'card-actions');
+  await app.press('Add a note');
+  await page.getByRole('textbox').fill('동조평: 동화, 조절, 평형화');
+  await captureScreen(page, 'card-actions-note');
+  await failStatements(app, 'INTO records');
+  await app.press(/^Save$/);
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await captureScreen(page, 'card-actions-note-unsaved');
+  await failStatements(app, null);
+  await app.press(/^Save$/);
+  await app.press('Show answer');
+  await captureScreen(page, 'review-note');
+  await app.press('Card actions');
+  await app.press('Report a problem');
+  await captureScreen(page, 'card-actions-report');
+  await app.press('Send report');
+  await app.press('Card actions');
+  await app.press(/^Bookmark$/);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await app.press(/^Close$/);
+  await openLibraryItem(app, /^Bookmarks/);
+  await captureScreen(page, 'bookmarks');
+});
