@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import {
   LANGUAGES,
   selectTranslation,
@@ -27,6 +28,16 @@ interface CardRow extends Omit<Card, keyof CardDetails> {
   compareTheoryTitle: string;
 }
 
+/** Covers every language, so that a search reads one `card_texts` row for each card. */
+function buildCardSearchText({ translations }: StoredCard): string {
+  const fields = Object.values(translations).flatMap(({ prompt, answer, blankAnswers = [] }) => [
+    prompt,
+    answer,
+    ...blankAnswers,
+  ]);
+  return buildSearchText(uniq(fields));
+}
+
 export function buildCardUpserts(cards: StoredCard[]): SqlStatement[] {
   const cardRows = cards.map(card => ({
     id: card.id,
@@ -39,19 +50,20 @@ export function buildCardUpserts(cards: StoredCard[]): SqlStatement[] {
     compare_theory_id: card.compareTheoryId ?? null,
     is_retired: card.isRetired ?? false,
   }));
-  const textRows = cards.flatMap(card =>
-    LANGUAGES.map(language => {
+  const textRows = cards.flatMap(card => {
+    const searchText = buildCardSearchText(card);
+    return LANGUAGES.map(language => {
       const { prompt, answer, ...details } = selectTranslation(card.translations, language);
       return {
         card_id: card.id,
         language,
         prompt,
         answer,
-        search_text: buildSearchText([prompt, answer, ...(details.blankAnswers ?? [])]),
+        search_text: searchText,
         details: JSON.stringify(details),
       };
-    }),
-  );
+    });
+  });
   return [
     ...buildInserts('cards', 'REPLACE', cardRows),
     ...buildInserts('card_texts', 'REPLACE', textRows),

@@ -33,6 +33,7 @@ const FILTER_CONDITIONS: Record<CardFilter, string> = {
   own: 'theory_id IS NULL',
 };
 
+// Equals the order of the `cards_by_theory` index, so a page needs no sort of all matches.
 const CARD_ORDER = 'theory_id, sort_index, id DESC';
 
 const MASTERY_COLUMNS = `count(*) AS cardCount,
@@ -50,7 +51,8 @@ function buildScopeCondition(scope: CardScope): Required<SqlStatement> {
   }
   if (searchTerms.length > 0) {
     conditions.push({
-      sql: `id IN (SELECT card_id FROM card_texts WHERE ${buildSearchCondition(searchTerms)})`,
+      sql: `EXISTS (SELECT 1 FROM card_texts
+        WHERE card_id = id AND language = 'en' AND ${buildSearchCondition(searchTerms)})`,
       parameters: searchTerms,
     });
   }

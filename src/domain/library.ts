@@ -21,7 +21,7 @@ export interface CardScope {
   subjectId?: SubjectId;
   theoryId?: string;
   filter?: CardFilter;
-  /** Normalized terms, all of which must occur in one language. */
+  /** Normalized terms, each of which must occur in either language. */
   searchTerms?: string[];
 }
 

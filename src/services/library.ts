@@ -92,10 +92,11 @@ export async function getCardPage(
   language: Language,
 ): Promise<CardPage> {
   const today = getToday(clock);
-  const [counts, cards] = await Promise.all([
-    getScopeCounts(database, scope, today),
-    listLibraryCards(database, scope, { today, language, limit }),
-  ]);
+  const counts = await getScopeCounts(database, scope, today);
+  const cards =
+    counts.cardCount === 0
+      ? []
+      : await listLibraryCards(database, scope, { today, language, limit });
   return { ...counts, cards };
 }
 

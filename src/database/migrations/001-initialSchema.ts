@@ -36,7 +36,7 @@ export const INITIAL_SCHEMA: string[] = [
     compare_theory_id TEXT,
     is_retired INTEGER NOT NULL
   ) WITHOUT ROWID`,
-  'CREATE INDEX cards_by_theory ON cards (theory_id, sort_index)',
+  'CREATE INDEX cards_by_theory ON cards (theory_id, sort_index, id DESC)',
 
   `CREATE TABLE card_texts (
     card_id TEXT NOT NULL,
