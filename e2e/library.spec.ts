@@ -62,6 +62,8 @@ test('ticks typed key points, keeps the result and starts the next run elsewhere
   await app.press('Save and continue');
   await expect(app.getText(/^2 \/ \d+$/)).toBeVisible();
   await app.press('Close');
+  await expect(app.getText('3 of 5 recalled')).toBeVisible();
+  await app.press(/^Done$/);
   await expect(app.getButton(/^Piaget's cognitive development.*Recall 3\/5/)).toBeVisible();
 
   await app.press('Key-point recall');

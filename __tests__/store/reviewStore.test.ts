@@ -96,6 +96,17 @@ describe('the review store', () => {
     expect(getReview().attempt.card.id).toBe('piaget-mcq');
   });
 
+  it('keeps the retry of a failed grade when the card is refreshed', async () => {
+    services.sqlConnection.failStatements('INTO card_states');
+    await revealAndGrade();
+    services.sqlConnection.failStatements(null);
+    await getReview().refreshCard();
+
+    await getReview().retryFailedStep();
+
+    expect(await listLogs()).toMatchObject([{ cardId: 'piaget-flash', grade: 2 }]);
+  });
+
   it('ends after the open card when the trial expires past the free quota', async () => {
     for (let index = 0; index < 30; index += 1) {
       await gradeCard(services, 'tyler-flash', 'knewIt');

@@ -2,6 +2,7 @@ import { BookmarksScreen } from '../screens/library/BookmarksScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { LibrarySearchScreen } from '../screens/library/LibrarySearchScreen';
 import { RecallScreen } from '../screens/library/RecallScreen';
+import { RecallSummaryScreen } from '../screens/library/RecallSummaryScreen';
 import { SubjectScreen } from '../screens/library/SubjectScreen';
 import { CardImportScreen } from '../screens/ownCards/CardImportScreen';
 import { DataExportScreen } from '../screens/ownCards/DataExportScreen';
@@ -15,6 +16,7 @@ export const LIBRARY_SCREENS = {
   LibrarySearch: LibrarySearchScreen,
   Bookmarks: BookmarksScreen,
   Recall: { screen: RecallScreen, options: { gestureEnabled: false } },
+  RecallSummary: RecallSummaryScreen,
   OwnCards: OwnCardsScreen,
   OwnCardEditor: OwnCardEditorScreen,
   CardImport: CardImportScreen,

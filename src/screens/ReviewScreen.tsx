@@ -4,8 +4,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ErrorView } from '../components/ErrorView';
 import { LoadingPlaceholder, PlaceholderCard } from '../components/LoadingPlaceholder';
@@ -14,8 +13,8 @@ import { ReviewFooter } from '../components/Review/ReviewFooter';
 import { ReviewSummaryView } from '../components/Review/ReviewSummaryView';
 import { SessionBar } from '../components/Review/SessionBar';
 import { ScreenContainer, ScreenScroll } from '../components/Screen';
-import type { Language } from '../domain/catalog';
 import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useLanguage } from '../hooks/useLanguage';
 import { useServices } from '../hooks/useServices';
 import { trackEvent } from '../services/analytics';
 import { useLearnerStore } from '../store/learnerStore';
@@ -24,10 +23,11 @@ import { createReviewStore, type ReviewOptions } from '../store/reviewStore';
 export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): ReactElement {
   const navigation = useNavigation();
   const services = useServices();
-  const { i18n } = useTranslation();
+  const language = useLanguage();
+  const languageRef = useRef(language);
   const isFocused = useIsFocused();
   const [store] = useState(() =>
-    createReviewStore(services, route.params, () => i18n.language as Language),
+    createReviewStore(services, route.params, () => languageRef.current),
   );
   const review = useStore(store);
   const isQuotaReached = useLearnerStore(state => state.quota.remainingCardCount === 0);
@@ -49,10 +49,11 @@ export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): React
 
   // A screen opened from the review may have edited or deleted the current card.
   useEffect(() => {
+    languageRef.current = language;
     if (isFocused) {
       store.getState().refreshCard();
     }
-  }, [store, isFocused, i18n.language]);
+  }, [store, isFocused, language]);
 
   const exitWithoutSummary = useEffectEvent(exitReview);
   useEffect(() => {

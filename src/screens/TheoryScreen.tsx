@@ -30,7 +30,7 @@ function TheoryActions({ theory }: { theory: TheoryDetail }): ReactElement {
   return (
     <ButtonRow
       secondary={{
-        icon: Check,
+        icon: isReadToday ? Check : undefined,
         label: t(isReadToday ? 'theory.readToday' : 'theory.markRead'),
         isDisabled: isReadToday,
         onPress: () => readUpdate.mutate(theory.id),

@@ -116,7 +116,7 @@ export function createReviewStore(
       }
       isStepRunning = true;
       try {
-        set({ ...(await step()), retryFailedStep: null });
+        set({ retryFailedStep: null, ...(await step()) });
       } catch {
         set({ retryFailedStep: () => runStep(step) });
       } finally {
@@ -146,14 +146,14 @@ export function createReviewStore(
       },
 
       async refreshCard() {
-        const { attempt, isFinished, showNextCard } = get();
+        const { attempt, isFinished, retryFailedStep, showNextCard } = get();
         if (attempt === null) {
           await showNextCard();
         } else if (!isFinished) {
           await runStep(async () => {
             const reviewCard = await findReviewCard(services, attempt.card.id, getLanguage());
             return reviewCard
-              ? { attempt: { ...(get().attempt ?? attempt), ...reviewCard } }
+              ? { attempt: { ...(get().attempt ?? attempt), ...reviewCard }, retryFailedStep }
               : loadCardFrom(attempt.cardIndex + 1);
           });
         }

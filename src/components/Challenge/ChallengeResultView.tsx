@@ -96,7 +96,9 @@ export function ChallengeResultView({
       footer={footer}
     >
       <ScreenScroll>
-        <ScoreCard setup={setup} answers={answers} previousBestScore={previousBestScore} />
+        {answers.length > 0 && (
+          <ScoreCard setup={setup} answers={answers} previousBestScore={previousBestScore} />
+        )}
         {mistakes.length === 0 ? (
           <StateView
             artwork={answers.length > 0 ? 'done' : 'empty'}

@@ -20,7 +20,7 @@ import { SurfaceCard } from '../SurfaceCard';
 import { TapGuard } from '../TapGuard';
 import { AnswerBadges } from './AnswerBadges';
 
-// A longer prompt does not fit above the keyboard or four options at the regular size.
+// A longer prompt does not fit above the keyboard or the options at the regular size.
 const MAX_REGULAR_PROMPT_LENGTH = 110;
 
 export interface QuestionProps {
@@ -34,7 +34,7 @@ export function QuestionView({ challenge, question }: QuestionProps): ReactEleme
   const { card, hintsUsed, response } = question;
   const { answers, submitResponse } = challenge;
   const isDense = useIsShortWindow();
-  const isPromptTooLong = card.type !== 'compare' && card.prompt.length > MAX_REGULAR_PROMPT_LENGTH;
+  const isPromptTooLong = card.prompt.length > MAX_REGULAR_PROMPT_LENGTH;
   // A hint appears above the options, so only a typed answer needs the end kept in view.
   const scrollRef = useScrollToEnd(card.type === 'blank' ? hintsUsed : 0);
   const optionProps = { card, response, onRespond: submitResponse };

@@ -78,7 +78,7 @@ export function ScoreCard({ setup, answers, previousBestScore }: ScoreCardProps)
           </ProgressRing>
         )}
       </View>
-      {answers.length > 0 && <AnswerSequence answers={answers} />}
+      <AnswerSequence answers={answers} />
       {bestScore > 0 && (
         <View style={layout.row}>
           <Trophy size={16} color={colors[bestScoreColor]} />

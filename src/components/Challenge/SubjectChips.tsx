@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SUBJECT_IDS, type SubjectId } from '../../domain/catalog';
+import { layout } from '../../theme/layout';
 import { SIZES } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { ChoiceChip } from '../ChoiceChip';
-import { SectionHeader } from '../SectionHeader';
 import { Touchable } from '../Touchable';
 
 interface SubjectChipsProps {
@@ -19,13 +19,25 @@ export function SubjectChips({ selectedIds, onChange }: SubjectChipsProps): Reac
   const areAllSelected = selectedIds.length === SUBJECT_IDS.length;
   return (
     <>
-      <SectionHeader
-        title={t('challenge.setup.subjects')}
-        detail={t('challenge.setup.selectedSubjects', {
-          selectedCount: selectedIds.length,
-          total: SUBJECT_IDS.length,
-        })}
-      />
+      <View style={[layout.spreadRow, styles.header]}>
+        <AppText role="heading" variant="heading">
+          {t('challenge.setup.subjects')}
+        </AppText>
+        <AppText variant="footnote" color="textMuted" style={layout.grow}>
+          {t('challenge.setup.selectedSubjects', {
+            selectedCount: selectedIds.length,
+            total: SUBJECT_IDS.length,
+          })}
+        </AppText>
+        <Touchable
+          onPress={() => onChange(areAllSelected ? [] : [...SUBJECT_IDS])}
+          style={styles.toggleAll}
+        >
+          <AppText variant="bodySmall" weight="semiBold" style={styles.underlined}>
+            {t(areAllSelected ? 'challenge.setup.clearAll' : 'challenge.setup.selectAll')}
+          </AppText>
+        </Touchable>
+      </View>
       <View style={styles.chips}>
         {SUBJECT_IDS.map(subjectId => (
           <ChoiceChip
@@ -37,27 +49,15 @@ export function SubjectChips({ selectedIds, onChange }: SubjectChipsProps): Reac
             onPress={() => onChange(xor(selectedIds, [subjectId]))}
           />
         ))}
-        <Touchable
-          onPress={() => onChange(areAllSelected ? [] : [...SUBJECT_IDS])}
-          style={styles.toggleAll}
-        >
-          <AppText variant="bodySmall" weight="semiBold" style={styles.underlined}>
-            {t(areAllSelected ? 'challenge.setup.clearAll' : 'challenge.setup.selectAll')}
-          </AppText>
-        </Touchable>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { marginBottom: -8 },
   // The negative margin fits three English chips in a row at a width of 390.
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, rowGap: 8, marginHorizontal: -6 },
-  toggleAll: {
-    minHeight: SIZES.touchTarget,
-    justifyContent: 'center',
-    marginLeft: 'auto',
-    paddingHorizontal: 6,
-  },
+  toggleAll: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -29,7 +29,7 @@ export function SubjectTile({ subject }: { subject: SubjectProgress }): ReactEle
       style={[layout.gridCell, isCompact && styles.fullWidth]}
     >
       <SurfaceCard style={styles.card}>
-        <View style={layout.row}>
+        <View style={[layout.row, styles.header]}>
           <IconTile icon={SUBJECT_ICONS[subjectId]} tone={subjectId} size={36} />
           <View style={layout.fill}>
             <AppText variant="heading" align="right">
@@ -50,6 +50,7 @@ export function SubjectTile({ subject }: { subject: SubjectProgress }): ReactEle
 }
 
 const styles = StyleSheet.create({
+  header: { gap: 0 },
   fullWidth: { flexBasis: '100%' },
-  card: { flexGrow: 1, gap: 7, paddingHorizontal: 14, paddingTop: 11, paddingBottom: 13 },
+  card: { flexGrow: 1, gap: 7, paddingHorizontal: 12, paddingTop: 11, paddingBottom: 13 },
 });

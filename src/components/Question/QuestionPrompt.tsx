@@ -21,6 +21,7 @@ export function QuestionPrompt({ card, isDense = false }: QuestionPromptProps): 
   const { type, prompt } = card;
   const [textBeforeBlank, textAfterBlank] = prompt.split(BLANK_MARKER);
   const variant = isDense ? 'heading' : 'title';
+  const largeVariant = isDense ? 'title' : 'prompt';
   return (
     <View testID={`prompt-${card.id}`} style={styles.container}>
       {type === 'compare' && (
@@ -46,7 +47,7 @@ export function QuestionPrompt({ card, isDense = false }: QuestionPromptProps): 
         <AppText
           role="heading"
           variant={
-            type === 'flash' && prompt.length <= MAX_LARGE_PROMPT_LENGTH ? 'prompt' : variant
+            type === 'flash' && prompt.length <= MAX_LARGE_PROMPT_LENGTH ? largeVariant : variant
           }
         >
           {prompt}

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { CardAttempt } from '../../store/reviewStore';
 import { useAppTheme } from '../../theme/theme';
 import type { TextVariant } from '../../theme/tokens';
@@ -18,11 +19,11 @@ import { InlineBanner } from '../InlineBanner';
 import { ListRow } from '../ListRow';
 import { Flashcard } from './Flashcard';
 
-function selectAnswerVariant(answer: string): TextVariant {
+function selectAnswerVariant(answer: string, isShortWindow: boolean): TextVariant {
   if (answer.length <= 40) {
-    return 'titleLarge';
+    return isShortWindow ? 'title' : 'titleLarge';
   }
-  return answer.length <= 110 ? 'title' : 'heading';
+  return answer.length <= 110 && !isShortWindow ? 'title' : 'heading';
 }
 
 interface CardBackProps {
@@ -34,6 +35,7 @@ export function CardBack({ attempt, onCardChange }: CardBackProps): ReactElement
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const { card, note, hintsUsed, response } = attempt;
   const { theoryId } = card;
   return (
@@ -41,7 +43,8 @@ export function CardBack({ attempt, onCardChange }: CardBackProps): ReactElement
       card={card}
       onCardChange={onCardChange}
       status={
-        hintsUsed > 0 && (
+        hintsUsed > 0 &&
+        !isShortWindow && (
           <Badge
             tone="accentSubtle"
             icon={Lightbulb}
@@ -65,7 +68,7 @@ export function CardBack({ attempt, onCardChange }: CardBackProps): ReactElement
       )}
       <View style={styles.body}>
         <View style={styles.answer}>
-          <AppText role="heading" variant={selectAnswerVariant(card.answer)}>
+          <AppText role="heading" variant={selectAnswerVariant(card.answer, isShortWindow)}>
             {card.answer}
           </AppText>
           <View aria-hidden style={styles.underline}>

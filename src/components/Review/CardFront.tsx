@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween } from '../../domain/calendar';
 import { checkTypedAnswer, type CardResponse } from '../../domain/cardResponse';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useToday } from '../../store/learnerStore';
 import type { CardAttempt } from '../../store/reviewStore';
 import { AppText } from '../AppText';
@@ -26,6 +27,7 @@ export function CardFront({
 }: CardFrontProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isDense = useIsShortWindow();
   const { card, cardState, hintsUsed, typedText } = attempt;
   const status = cardState.lastReviewedOn
     ? t('review.lastSeen', {
@@ -42,9 +44,11 @@ export function CardFront({
         </AppText>
       }
     >
-      <QuestionPrompt card={card} />
+      <QuestionPrompt card={card} isDense={isDense} />
       <HintPanel hints={card.hints} hintsUsed={hintsUsed} />
-      {card.options.length > 0 && <AnswerOptions card={card} onRespond={onRespond} />}
+      {card.options.length > 0 && (
+        <AnswerOptions card={card} isDense={isDense} onRespond={onRespond} />
+      )}
       {card.type === 'blank' && (
         <BlankField
           hasText={typedText !== ''}

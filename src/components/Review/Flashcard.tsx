@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Card } from '../../domain/catalog';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { layout } from '../../theme/layout';
 import { createStyleHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
@@ -24,9 +25,10 @@ export function Flashcard({
   children,
 }: PropsWithChildren<FlashcardProps>): ReactElement {
   const styles = useStyles();
+  const padding = useIsShortWindow() ? SPACING.cardPadding : SPACING.flashcardPadding;
   return (
     <TapGuard style={layout.grow}>
-      <SurfaceCard variant="large" style={styles.card}>
+      <SurfaceCard variant="large" style={[styles.card, { padding }]}>
         <View style={styles.header}>
           <View style={[layout.spreadRow, layout.fill]}>
             <SubjectBadge subjectId={card.subjectId} />
@@ -45,7 +47,7 @@ export function Flashcard({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  card: { flexGrow: 1, gap: 16, padding: SPACING.flashcardPadding },
+  card: { flexGrow: 1, gap: 16 },
   header: { flexDirection: 'row' },
   actions: { marginVertical: -9, marginRight: -12 },
   edge: { height: 8, borderBottomLeftRadius: 8, borderBottomRightRadius: 8 },

@@ -24,6 +24,8 @@ import { StatusIcon } from '../StatusIcon';
 import { Touchable } from '../Touchable';
 
 const MIN_REGULAR_HEIGHT = 640;
+// In a narrower window the longest label does not fit a quarter of the row.
+const MIN_EQUAL_COLUMNS_WIDTH = 360;
 
 interface GradeBarProps {
   attempt: CardAttempt;
@@ -36,7 +38,10 @@ export function GradeBar({ attempt, onGrade }: GradeBarProps): ReactElement {
   const { colors, tones } = useAppTheme();
   const today = useToday();
   const isCompact = useIsCompactLayout();
-  const isHeadingShown = useWindowDimensions().height >= MIN_REGULAR_HEIGHT && !isCompact;
+  const { width, height } = useWindowDimensions();
+  const rowButtonStyle =
+    width >= MIN_EQUAL_COLUMNS_WIDTH ? styles.regularButton : styles.narrowButton;
+  const isHeadingShown = height >= MIN_REGULAR_HEIGHT && !isCompact;
   const { cardState, hintsUsed, response } = attempt;
   const isMissed = response?.isCorrect === false;
   const note = [
@@ -63,7 +68,7 @@ export function GradeBar({ attempt, onGrade }: GradeBarProps): ReactElement {
         onPress={() => onGrade(grade)}
         style={[
           styles.button,
-          isCompact ? layout.gridCell : styles.regularButton,
+          isCompact ? layout.gridCell : rowButtonStyle,
           isDisabled
             ? styles.disabled
             : { backgroundColor, borderColor: isSuggested ? color : backgroundColor },
@@ -119,5 +124,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 1.5,
   },
   regularButton: { flex: 1, gap: 3, minHeight: 96 },
+  narrowButton: { flexGrow: 1, gap: 1, minHeight: 80 },
   disabled: { borderStyle: 'dashed', borderColor: colors.borderStrong },
 }));

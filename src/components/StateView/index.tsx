@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../AppText';
 import { Artwork, type ArtworkName } from '../Artwork';
 import { Button, type ButtonProps } from '../Button';
@@ -13,11 +14,16 @@ interface StateViewProps {
 
 /** An empty, offline or error state, centred in the free height. */
 export function StateView({ artwork, title, message, action }: StateViewProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
-      <Artwork name={artwork} width="100%" height={Math.min(220, height / 4)} />
-      <AppText role="heading" variant="titleLarge" align="center" style={styles.separated}>
+      <Artwork name={artwork} width="100%" height={isShortWindow ? 96 : 200} />
+      <AppText
+        role="heading"
+        variant={isShortWindow ? 'title' : 'titleLarge'}
+        align="center"
+        style={styles.separated}
+      >
         {title}
       </AppText>
       <AppText color="textMuted" align="center">
@@ -29,6 +35,12 @@ export function StateView({ artwork, title, message, action }: StateViewProps): 
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: 8, padding: 16 },
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingBottom: 16,
+  },
   separated: { marginTop: 16 },
 });

@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { groupWeakCards, type WeakCard, type WeakCardGroup } from '../../domain/weakCards';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { createStyleHook } from '../../theme/theme';
-import { RADII, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Divider } from '../Divider';
+import { ListSegment } from '../Library/ListSegment';
 import { OfflineBanner } from '../OfflineBanner';
 import { ScreenList } from '../Screen';
 import { WeakCardRow } from './WeakCardRow';
@@ -20,29 +20,35 @@ interface WeakCardListProps {
 interface ListItem {
   card: WeakCard;
   group: WeakCardGroup;
+  /** Index into `group.cards`. */
+  index: number;
 }
 
 function createListItems(cards: WeakCard[]): ListItem[] {
-  return groupWeakCards(cards).flatMap(group => group.cards.map(card => ({ card, group })));
+  return groupWeakCards(cards).flatMap(group =>
+    group.cards.map((card, index) => ({ card, group, index })),
+  );
 }
 
 /** Each row draws its own part of the subject's card, so that a long subject is virtualized. */
 export function WeakCardList({ cards, onStartQuiz }: WeakCardListProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const items = useMemo(() => createListItems(cards), [cards]);
 
-  function renderItem({ item: { card, group } }: { item: ListItem }): ReactElement {
-    const isFirst = card === group.cards[0];
-    const isLast = card === group.cards.at(-1);
+  function renderItem({ item: { card, group, index } }: { item: ListItem }): ReactElement {
+    const cardCount = group.cards.length;
     return (
-      <View style={[styles.item, isFirst && styles.firstItem, isLast && styles.lastItem]}>
-        {isFirst && (
-          <WeakSubjectHeader group={group} onStartQuiz={() => onStartQuiz(group.cards)} />
-        )}
-        <Divider />
-        <WeakCardRow card={card} />
+      <View style={index === cardCount - 1 && styles.lastItem}>
+        <ListSegment index={index} itemCount={cardCount}>
+          {index === 0 && (
+            <>
+              <WeakSubjectHeader group={group} onStartQuiz={() => onStartQuiz(group.cards)} />
+              <Divider />
+            </>
+          )}
+          <WeakCardRow card={card} />
+        </ListSegment>
       </View>
     );
   }
@@ -55,7 +61,7 @@ export function WeakCardList({ cards, onStartQuiz }: WeakCardListProps): ReactEl
       ListHeaderComponent={
         <View style={styles.header}>
           {!isOnline && <OfflineBanner message={t('home.offlineMessage')} />}
-          <AppText variant="bodySmall" color="textMuted" align="center" style={styles.rule}>
+          <AppText variant="bodySmall" color="textMuted" align="center">
             {t('weakCards.clearingRule')}
           </AppText>
         </View>
@@ -64,25 +70,7 @@ export function WeakCardList({ cards, onStartQuiz }: WeakCardListProps): ReactEl
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const styles = StyleSheet.create({
   header: { gap: SPACING.stackGap, marginBottom: SPACING.stackGap },
-  rule: { paddingHorizontal: 32 },
-  item: {
-    paddingHorizontal: SPACING.cardPadding,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  firstItem: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADII.card,
-    borderTopRightRadius: RADII.card,
-  },
-  lastItem: {
-    marginBottom: SPACING.stackGap,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADII.card,
-    borderBottomRightRadius: RADII.card,
-  },
-}));
+  lastItem: { marginBottom: SPACING.stackGap },
+});

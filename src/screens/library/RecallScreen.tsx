@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -13,13 +13,19 @@ import { useTheoryDetail } from '../../hooks/queries/useTheoryDetail';
 interface RecallStepProps {
   theoryIds: string[];
   theoryIndex: number;
+  onClose: () => void;
   onSkip: () => void;
   onSaved: (recall: CompletedRecall) => void;
 }
 
-function RecallStep({ theoryIds, theoryIndex, onSkip, onSaved }: RecallStepProps): ReactElement {
+function RecallStep({
+  theoryIds,
+  theoryIndex,
+  onClose,
+  onSkip,
+  onSaved,
+}: RecallStepProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const theoryQuery = useTheoryDetail(theoryIds[theoryIndex]);
   const isRun = theoryIds.length > 1;
   const progress = isRun && (
@@ -28,9 +34,7 @@ function RecallStep({ theoryIds, theoryIndex, onSkip, onSaved }: RecallStepProps
       color="textMuted"
     >{`${theoryIndex + 1} / ${theoryIds.length}`}</AppText>
   );
-  const header = (
-    <AppBar title={t('recall.title')} onClose={navigation.goBack} trailing={progress} />
-  );
+  const header = <AppBar title={t('recall.title')} onClose={onClose} trailing={progress} />;
 
   return theoryQuery.data ? (
     <RecallExercise
@@ -53,6 +57,7 @@ function RecallStep({ theoryIds, theoryIndex, onSkip, onSaved }: RecallStepProps
 
 export function RecallScreen({ route }: StaticScreenProps<{ theoryIds: string[] }>): ReactElement {
   const { theoryIds } = route.params;
+  const navigation = useNavigation();
   const [theoryIndex, setTheoryIndex] = useState(0);
   const [recalls, setRecalls] = useState<CompletedRecall[]>([]);
   const showNextTheory = (): void => setTheoryIndex(theoryIndex + 1);
@@ -61,11 +66,17 @@ export function RecallScreen({ route }: StaticScreenProps<{ theoryIds: string[] 
     showNextTheory();
   };
 
+  // Leaving by a navigation action lets the discard guard ask about typed text.
+  const closeRun = (): void =>
+    recalls.length > 0
+      ? navigation.dispatch(StackActions.replace('RecallSummary', { recalls }))
+      : navigation.goBack();
   return theoryIndex < theoryIds.length ? (
     <RecallStep
       key={theoryIndex}
       theoryIds={theoryIds}
       theoryIndex={theoryIndex}
+      onClose={closeRun}
       onSkip={showNextTheory}
       onSaved={completeTheory}
     />
