@@ -15,10 +15,14 @@ import { createTestServices, gradeCard } from '../support/services';
 
 const CARD = { subjectId: 'history', front: '서원', back: 'Private academy' };
 
+async function listNewOwnCardIds(services) {
+  return (await listNewCardIds(services, Infinity)).filter(id => id.startsWith('own-'));
+}
+
 async function createLearner(cards = [CARD]) {
   const services = await createTestServices();
   await createOwnCards(services, cards);
-  const cardIds = await listNewCardIds(services, Infinity, 'history');
+  const cardIds = await listNewOwnCardIds(services);
   return { services, database: services.database, cardIds, cardId: cardIds[0] };
 }
 
@@ -42,7 +46,7 @@ describe('own cards', () => {
     await expect(createOwnCards(services, [CARD, { ...CARD, back: ' ' }])).rejects.toThrow(
       'back.empty',
     );
-    expect(await listNewCardIds(services, 10, 'history')).toEqual([]);
+    expect(await listNewOwnCardIds(services)).toEqual([]);
   });
 
   it('keeps the schedule of an edited card', async () => {
@@ -66,7 +70,7 @@ describe('own cards', () => {
     const { services, database, cardId } = await createLearner();
     await saveRecords(services, [{ kind: 'note', key: cardId, value: 'Mnemonic' }]);
     await deleteOwnCard(services, cardId);
-    expect(await listNewCardIds(services, 10, 'history')).toEqual([]);
+    expect(await listNewOwnCardIds(services)).toEqual([]);
     expect(await findRecordValue(database, 'note', cardId)).toBeNull();
   });
 });

@@ -54,7 +54,13 @@ export const RADII = {
   pill: 999,
 } as const;
 
-export const SIZES = { touchTarget: 44, control: 56, appBar: 56, tabBar: 68 } as const;
+export const SIZES = {
+  touchTarget: 44,
+  control: 56,
+  appBar: 56,
+  tabBar: 68,
+  gradeBar: 96,
+} as const;
 
 export const MOTION = {
   reducedDurationMs: 100,

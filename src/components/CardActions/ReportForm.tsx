@@ -35,13 +35,14 @@ export function ReportForm({
     >
       <View role="radiogroup" aria-label={t('cardActions.report.reasonLabel')} style={layout.grid}>
         {REPORT_REASONS.map(option => (
-          <ChoiceChip
-            key={option}
-            role="radio"
-            label={t(`cardActions.report.reasons.${option}`)}
-            isSelected={option === reason}
-            onPress={() => setReason(option)}
-          />
+          <View key={option} style={layout.gridCell}>
+            <ChoiceChip
+              role="radio"
+              label={t(`cardActions.report.reasons.${option}`)}
+              isSelected={option === reason}
+              onPress={() => setReason(option)}
+            />
+          </View>
         ))}
       </View>
     </TextEntryForm>

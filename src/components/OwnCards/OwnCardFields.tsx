@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { CARD_SIDES, findSideProblem, MAX_SIDE_LENGTH, type CardSide } from '../../domain/ownCard';
 import type { OwnCardForm } from '../../hooks/useOwnCardForm';
+import { useScrollToEnd } from '../../hooks/useScrollToEnd';
 import { AppText } from '../AppText';
 import { ScreenScroll } from '../Screen';
 import { SurfaceCard } from '../SurfaceCard';
@@ -10,12 +12,14 @@ import { SubjectField } from './SubjectField';
 
 export function OwnCardFields({ form }: { form: OwnCardForm }): ReactElement {
   const { t } = useTranslation();
+  const backInputRef = useRef<TextInput>(null);
+  const scrollRef = useScrollToEnd(0, backInputRef);
   const getErrorMessage = (side: CardSide): string | null => {
     const problem = form.areErrorsShown ? findSideProblem(form.card[side]) : null;
     return problem && t(`ownCards.problems.${side}.${problem}`, { limit: MAX_SIDE_LENGTH });
   };
   return (
-    <ScreenScroll key={form.resetCount}>
+    <ScreenScroll key={form.resetCount} ref={scrollRef}>
       <SubjectField
         selectedId={form.card.subjectId}
         onChange={subjectId => form.updateCard({ subjectId })}
@@ -24,6 +28,7 @@ export function OwnCardFields({ form }: { form: OwnCardForm }): ReactElement {
         {CARD_SIDES.map(side => (
           <TextField
             key={side}
+            ref={side === 'back' ? backInputRef : undefined}
             multiline
             autoFocus={side === 'front' && form.resetCount > 0}
             label={t(`ownCards.sides.${side}`)}

@@ -18,7 +18,7 @@ import type { CardAttempt } from '../../store/reviewStore';
 import { GRADE_APPEARANCE } from '../../theme/gradeAppearance';
 import { layout } from '../../theme/layout';
 import { createStyleHook, useAppTheme } from '../../theme/theme';
-import { RADII } from '../../theme/tokens';
+import { RADII, SIZES } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { StatusIcon } from '../StatusIcon';
 import { Touchable } from '../Touchable';
@@ -123,7 +123,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADII.button,
     borderWidth: 1.5,
   },
-  regularButton: { flex: 1, gap: 3, minHeight: 96 },
+  regularButton: { flex: 1, gap: 3, minHeight: SIZES.gradeBar },
   narrowButton: { flexGrow: 1, gap: 1, minHeight: 80 },
   disabled: { borderStyle: 'dashed', borderColor: colors.borderStrong },
 }));

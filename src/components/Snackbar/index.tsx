@@ -13,7 +13,8 @@ import { EntranceView } from '../EntranceView';
 export function Snackbar(): ReactElement | null {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const bottom = useBottomInset() + SIZES.tabBar + SPACING.stackGap;
+  // The grade bar is taller than the tab bar, so this offset clears both.
+  const bottom = useBottomInset() + SIZES.gradeBar + 4;
   const message = useSnackbarStore(state => state.message);
 
   useEffect(() => {
