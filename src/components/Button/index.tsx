@@ -11,6 +11,9 @@ import { Touchable } from '../Touchable';
 export type ButtonVariant =
   'primary' | 'accent' | 'outline' | 'outlineInverse' | 'muted' | 'text' | 'destructive';
 
+// Beyond this scale, pinned buttons leave a small phone almost no height for content.
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'textOnAction',
   accent: 'textOnAccent',
@@ -70,6 +73,7 @@ export function Button({
           variant={isSmall ? 'label' : 'heading'}
           color={colorName}
           align="center"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           style={layout.shrink}
         >
           {label}

@@ -12,7 +12,9 @@ interface ButtonRowProps {
 export function ButtonRow({ secondary, primary }: ButtonRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      {secondary && <Button variant="outline" style={layout.grow} {...secondary} />}
+      {secondary && (
+        <Button variant="outline" style={[layout.grow, layout.shrink]} {...secondary} />
+      )}
       <Button style={styles.primary} {...primary} />
     </View>
   );

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   MAX_REPORT_COMMENT_LENGTH,
   REPORT_REASONS,
@@ -9,8 +8,7 @@ import {
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLanguage } from '../../hooks/useLanguage';
 import { submitCardReport } from '../../services/cardReports';
-import { layout } from '../../theme/layout';
-import { ChoiceChip } from '../ChoiceChip';
+import { ChipGrid } from '../ChipGrid';
 import { TextEntryForm, type SheetFormProps } from './TextEntryForm';
 
 export function ReportForm({
@@ -33,18 +31,15 @@ export function ReportForm({
         submitCardReport(services, { cardId, reason, comment, language })
       }
     >
-      <View role="radiogroup" aria-label={t('cardActions.report.reasonLabel')} style={layout.grid}>
-        {REPORT_REASONS.map(option => (
-          <View key={option} style={layout.gridCell}>
-            <ChoiceChip
-              role="radio"
-              label={t(`cardActions.report.reasons.${option}`)}
-              isSelected={option === reason}
-              onPress={() => setReason(option)}
-            />
-          </View>
-        ))}
-      </View>
+      <ChipGrid
+        label={t('cardActions.report.reasonLabel')}
+        options={REPORT_REASONS.map(value => ({
+          value,
+          label: t(`cardActions.report.reasons.${value}`),
+        }))}
+        selectedValue={reason}
+        onChange={setReason}
+      />
     </TextEntryForm>
   );
 }

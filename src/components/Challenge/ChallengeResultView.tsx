@@ -133,6 +133,6 @@ export function ChallengeResultView({
 
 const styles = StyleSheet.create({
   actions: { gap: 8 },
-  buttonRow: { columnGap: 0, rowGap: 8 },
-  halfWidth: { minWidth: '48.5%' },
+  buttonRow: { rowGap: 8 },
+  halfWidth: { flexGrow: 1, minWidth: '48%' },
 });

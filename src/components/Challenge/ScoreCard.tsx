@@ -58,7 +58,7 @@ export function ScoreCard({ setup, answers, previousBestScore }: ScoreCardProps)
     <SurfaceCard variant="hero">
       <View style={layout.row}>
         <View style={layout.fill}>
-          <AppText variant="footnote" color="textOnInverseMuted">
+          <AppText variant="footnote" color="textOnInverseMuted" maxFontSizeMultiplier={1.3}>
             {describeChallengeSetup(t, setup)}
           </AppText>
           <View accessible role="heading" aria-label={scoreLabel} style={styles.score}>

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateMasteryRatio } from '../../domain/library';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { TheoryProgress } from '../../services/library';
 import { useAppTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
@@ -29,6 +30,7 @@ function getChevronIcon(isExpanded: boolean | undefined): LucideIcon {
 export function TheoryRow({ theory, isExpanded, onPress }: TheoryRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isCompact = useIsCompactLayout();
   const { title, subjectId, masteredCount, cardCount, recallResult } = theory;
   const ChevronIcon = getChevronIcon(isExpanded);
   const subtitle = [
@@ -60,7 +62,7 @@ export function TheoryRow({ theory, isExpanded, onPress }: TheoryRowProps): Reac
           maxFontSizeMultiplier={1}
         >{`${masteredCount}/${cardCount}`}</AppText>
       </ProgressRing>
-      <ChevronIcon size={18} color={colors.borderStrong} />
+      {!isCompact && <ChevronIcon size={18} color={colors.borderStrong} />}
     </Touchable>
   );
 }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyleHook, useAppTheme, type Tone } from '../../theme/theme';
 import { RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -14,7 +15,7 @@ export interface ListRowProps {
   icon?: LucideIcon;
   /** Puts `icon` on a tile of this tone. */
   tone?: Tone;
-  /** Muted text at the end of the row. */
+  /** Muted text at the end of the row, or under the title with large text. */
   value?: string;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
@@ -35,7 +36,13 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const isCompact = useIsCompactLayout();
   const rowStyle = [styles.row, isFilled && styles.filled];
+  const valueText = value !== undefined && (
+    <AppText variant="label" weight="regular" color="textMuted" style={!isCompact && styles.value}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {Icon &&
@@ -46,23 +53,14 @@ export function ListRow({
         ))}
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>
+        {isCompact && valueText}
         {subtitle !== undefined && (
           <AppText variant="footnote" color="textMuted">
             {subtitle}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText
-          variant="label"
-          weight="regular"
-          color="textMuted"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
+      {!isCompact && valueText}
       {trailing ?? (onPress && <ChevronRight size={18} color={colors.borderStrong} />)}
     </>
   );
@@ -83,5 +81,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   text: { flex: 1, gap: 2 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
 }));

@@ -1,13 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { SUBJECT_IDS, type SubjectId } from '../../domain/catalog';
-import { layout } from '../../theme/layout';
 import { SUBJECT_ICONS } from '../../theme/subjectIcons';
 import { useAppTheme } from '../../theme/theme';
 import { BottomSheet } from '../BottomSheet';
-import { ChoiceChip } from '../ChoiceChip';
+import { ChipGrid } from '../ChipGrid';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 
@@ -38,19 +36,16 @@ export function SubjectField({ selectedId, onChange }: SubjectFieldProps): React
       </ListCard>
       {isOpen && (
         <BottomSheet title={t('ownCards.subject')} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" style={layout.grid}>
-            {SUBJECT_IDS.map(subjectId => (
-              <View key={subjectId} style={layout.gridCell}>
-                <ChoiceChip
-                  role="radio"
-                  tone={subjectId}
-                  label={t(`common.subjects.${subjectId}`)}
-                  isSelected={subjectId === selectedId}
-                  onPress={() => selectSubject(subjectId)}
-                />
-              </View>
-            ))}
-          </View>
+          <ChipGrid
+            label={t('ownCards.subject')}
+            options={SUBJECT_IDS.map(value => ({
+              value,
+              tone: value,
+              label: t(`common.subjects.${value}`),
+            }))}
+            selectedValue={selectedId}
+            onChange={selectSubject}
+          />
         </BottomSheet>
       )}
     </>

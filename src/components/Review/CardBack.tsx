@@ -53,7 +53,9 @@ export function CardBack({ attempt, onCardChange }: CardBackProps): ReactElement
         )
       }
     >
-      <AppText color="textMuted">{card.prompt}</AppText>
+      <AppText color="textMuted" maxFontSizeMultiplier={1.3}>
+        {card.prompt}
+      </AppText>
       {response === null && <Divider />}
       {response?.isCorrect === true && (
         <InlineBanner tone="success" icon={CircleCheck} title={t('question.correct')} message="" />
