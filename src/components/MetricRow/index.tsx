@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { Divider } from '../Divider';
@@ -11,7 +11,7 @@ interface MetricRowProps {
 
 export function MetricRow({ metrics, isOnInverse = false }: MetricRowProps): ReactElement {
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.row]}>
       {metrics.map(({ value, label }, index) => (
         <Fragment key={label}>
           {index > 0 && <Divider isVertical isOnInverse={isOnInverse} />}
@@ -38,3 +38,5 @@ export function MetricRow({ metrics, isOnInverse = false }: MetricRowProps): Rea
     </View>
   );
 }
+
+const styles = StyleSheet.create({ row: { gap: 2 } });
