@@ -69,10 +69,16 @@ test('opens a review from a cold start, and never interrupts it', async ({ app, 
   await expect(app.getButton('Show answer')).toBeVisible();
 });
 
-test('opens the challenge setup from its reminder', async ({ app, page }) => {
+test('opens a reminder that was tapped during a summary once it closes', async ({ app, page }) => {
   await app.launchOnboarded();
+  await app.press('Start review');
+  await app.gradeCards('Knew it');
+  await app.press(/^Close$/);
+  await expect(app.getButton(/^Done$/)).toBeVisible();
 
   await pressNotification(page, 'challenge/2027-09-07/12:30');
+  await expect(app.getText('opens when you finish here')).toBeVisible();
+  await app.press(/^Done$/);
 
   await expect(page.getByRole('heading', { name: 'One-minute challenge' })).toBeVisible();
 });

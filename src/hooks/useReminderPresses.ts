@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { findReminderKind, type ReminderKind } from '../domain/reminders';
 import { listDailyCardIds } from '../services/reviewQueue';
 import { getDailyTheory } from '../services/theories';
+import { showSnackbar } from '../store/snackbarStore';
 import { useLocalMutation } from './queries/useLocalMutation';
 import { useLanguage } from './useLanguage';
 import { useOpenChallenge } from './useOpenChallenge';
@@ -30,18 +32,51 @@ function useReminderActions(): Record<ReminderKind, () => void> {
   };
 }
 
-/** Opens a tapped reminder's screen above the current one. Ignores taps unless `canNavigate`. */
-export function useReminderPresses(canNavigate: boolean): void {
-  const { pushGateway } = useServices();
+/**
+ * Opens a tapped reminder's screen above the current one. While `isSessionOpen`, the tap is
+ * deferred until the session closes, and discarded if the app leaves the foreground first.
+ */
+export function useReminderPresses(isSessionOpen: boolean): void {
+  const { t } = useTranslation();
+  const { lifecycle, pushGateway, settings } = useServices();
   const actions = useReminderActions();
-  const handlePress = useEffectEvent((notificationId: string) => {
-    const kind = findReminderKind(notificationId);
-    if (canNavigate && kind !== null) {
+  const pendingKindRef = useRef<ReminderKind | null>(null);
+
+  const openPendingReminder = useEffectEvent(() => {
+    const kind = pendingKindRef.current;
+    pendingKindRef.current = null;
+    if (kind !== null && settings.getState().isOnboarded) {
       actions[kind]();
     }
   });
+
+  const handlePress = useEffectEvent((notificationId: string) => {
+    pendingKindRef.current = findReminderKind(notificationId);
+    if (isSessionOpen) {
+      showSnackbar(t('reminders.deferred'));
+    } else {
+      openPendingReminder();
+    }
+  });
+
   useEffect(
     () => pushGateway.subscribeToPresses(notificationId => handlePress(notificationId)),
     [pushGateway],
+  );
+
+  useEffect(() => {
+    if (!isSessionOpen) {
+      openPendingReminder();
+    }
+  }, [isSessionOpen]);
+
+  useEffect(
+    () =>
+      lifecycle.subscribe(isForeground => {
+        if (!isForeground) {
+          pendingKindRef.current = null;
+        }
+      }),
+    [lifecycle],
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useReminderPresses } from '../hooks/useReminderPresses';
 import { useReminderSchedule } from '../hooks/useReminderSchedule';
-import { useSetting } from '../hooks/useSetting';
 import type { RootStackParamList } from './RootStack';
 
 type RouteName = keyof RootStackParamList;
@@ -23,10 +22,9 @@ function useIsAnyRouteOpen(routeNames: RouteName[]): boolean {
 
 /** Schedules reminders and handles their taps. Mount it once the navigator is ready. */
 export function ReminderController(): null {
-  const isOnboarded = useSetting('isOnboarded');
   const isSessionOpen = useIsAnyRouteOpen(SESSION_ROUTE_NAMES);
   const isTheoryOpen = useIsAnyRouteOpen(['Theory']);
   useReminderSchedule(isSessionOpen || isTheoryOpen);
-  useReminderPresses(isOnboarded && !isSessionOpen);
+  useReminderPresses(isSessionOpen);
   return null;
 }
