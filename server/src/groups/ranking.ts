@@ -7,7 +7,7 @@ import type { Ranking } from './schemas.js';
 
 type MemberRow = Omit<Ranking['members'][number], 'nickname'> & { nicknameJson: string };
 
-/** Counts from the logs on every call, so a member who stops syncing drops to 0 the next week. */
+/** Counts by the logs' local dates, so a member who stops syncing drops to 0 the next week. */
 export async function getRanking(
   database: Queryable,
   userId: string,
@@ -29,8 +29,8 @@ export async function getRanking(
     LEFT JOIN records AS nickname
       ON (nickname.user_id, nickname.kind, nickname.key) = (member.user_id, 'profile', 'nickname')
     CROSS JOIN LATERAL (
-      SELECT count(*) FROM review_logs
-      WHERE user_id = member.user_id AND NOT is_voided AND mode <> 'challenge'
+      SELECT coalesce(sum(review_count), 0) AS count FROM daily_review_counts
+      WHERE user_id = member.user_id
         AND local_date BETWEEN ${weekStart} AND ${addDays(weekStart, 6)}
     ) AS weekly
     WHERE member.group_id = ${groupId}

@@ -40,11 +40,26 @@ export const reviewLogs = pgTable(
   table => [
     primaryKey({ columns: [table.userId, table.id] }),
     index('review_logs_sequence_index').on(table.userId, table.sequence),
-    // Includes `mode` so that a ranking counts weekly reviews from the index alone.
     index('review_logs_date_index')
-      .on(table.userId, table.localDate, table.mode)
+      .on(table.userId, table.localDate)
       .where(sql`NOT is_voided`),
   ],
+);
+
+/**
+ * The self-graded, unvoided logs of each local date, so that a ranking reads 7 rows for a member.
+ * Triggers on review_logs maintain it: see migrations/0004_daily_review_counts.sql.
+ */
+export const dailyReviewCounts = pgTable(
+  'daily_review_counts',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    localDate: date().notNull(),
+    reviewCount: integer().notNull(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.localDate] })],
 );
 
 export const records = pgTable(

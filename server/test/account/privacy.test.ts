@@ -15,6 +15,7 @@ describe('DELETE /account', () => {
     expect(await findTablesMatching(server, user.userId)).toEqual([
       'activation_codes',
       'card_states',
+      'daily_review_counts',
       'entitlements',
       'group_members',
       'identities',

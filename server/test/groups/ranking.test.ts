@@ -75,6 +75,21 @@ test('counts self-graded logs that are not voided, from Monday to Sunday by loca
   expect((await getRanking(user, await createGroup(user))).totalReviews).toBe(2);
 });
 
+test.each([
+  [{}, 3],
+  [{ isMarkedWeak: true }, 3],
+  [{ isVoided: true }, 2],
+])('of 3 logs, uploading one again with %j leaves %i reviews', async (flags, expectedCount) => {
+  const user = await createMember('Owl27', 1);
+  const [log, laterLog] = buildLogs(2);
+  await uploadLogs(user, [log]);
+
+  await uploadLogs(user, [{ ...log, ...flags }, laterLog]);
+  await uploadLogs(user, [{ ...log, ...flags }, laterLog]);
+
+  expect((await getRanking(user, await createGroup(user))).totalReviews).toBe(expectedCount);
+});
+
 test("refuses a weekStart that is not a Monday, which would reveal members' daily counts", async () => {
   const user = await createMember('Owl27', 0);
   const group = await createGroup(user);
