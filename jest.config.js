@@ -44,8 +44,6 @@ module.exports = {
       ...sharedConfig,
       displayName: 'screens',
       preset: '@react-native/jest-preset',
-      // React Query's five-minute cache timers would otherwise keep the process alive.
-      fakeTimers: { enableGlobally: true },
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/__tests__/screens/**/*.test.tsx'],
     },

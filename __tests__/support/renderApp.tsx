@@ -1,9 +1,18 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure, render } from '@testing-library/react-native';
 import { App } from '../../App';
 import { completeOnboarding } from '../../src/services/onboarding';
 import { createTestServices } from './services';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// React Query's five-minute cache timers would otherwise keep the process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
