@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit/math';
 import type { TFunction } from 'i18next';
 import { calculateAccuracy, type AnswerTotals } from '../domain/answerTotals';
 import { MS_PER_MINUTE } from '../domain/calendar';
@@ -14,7 +15,7 @@ export interface Metric {
   label: string;
 }
 
-/** For example, "25s", "8m", "1h 44m" or "12h". */
+/** For example, "25s", "8m", "1h 44m" or "12h". Korean units are wider, so it uses "1.7시간". */
 export function describeDuration(t: TFunction, durationMs: number): string {
   if (durationMs < MS_PER_MINUTE) {
     return t('stats.duration.seconds', { seconds: Math.floor(durationMs / 1000) });
@@ -25,9 +26,10 @@ export function describeDuration(t: TFunction, durationMs: number): string {
   if (hours === 0) {
     return t('stats.duration.minutes', { minutes });
   }
+  const decimalHours = round(totalMinutes / MINUTES_PER_HOUR, 1);
   return minutes === 0 || hours > MAX_HOURS_WITH_MINUTES
     ? t('stats.duration.hours', { hours: Math.round(totalMinutes / MINUTES_PER_HOUR) })
-    : t('stats.duration.hoursMinutes', { hours, minutes });
+    : t('stats.duration.hoursMinutes', { hours, minutes, decimalHours });
 }
 
 export function describeTotals(

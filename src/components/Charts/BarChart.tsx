@@ -3,17 +3,18 @@ import { Path } from 'react-native-svg';
 import { createBarPath } from '../../domain/barGeometry';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppTheme } from '../../theme/theme';
-import { ColumnChart, type ChartColumn } from './ColumnChart';
+import { ColumnChart, type ChartProps } from './ColumnChart';
 
 // A shorter axis would have fractional ticks.
 const MIN_AXIS_MAXIMUM = 3;
 
 /** Plots counts. Give it a new `key` when the columns change meaning, to reset its selection. */
-export function BarChart({ columns }: { columns: ChartColumn[] }): ReactElement {
+export function BarChart({ label, columns }: ChartProps): ReactElement {
   const { colors, isDark } = useAppTheme();
   const { formatNumber } = useFormatters();
   return (
     <ColumnChart
+      label={label}
       columns={columns}
       domain={[0, Math.max(MIN_AXIS_MAXIMUM, ...columns.map(column => column.value ?? 0))]}
       formatTick={formatNumber}

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { AXIS_LABEL_HEIGHT } from '../../domain/barGeometry';
 import { AnimatedChartLayer, ChartCanvas, ChartLayer } from './ChartCanvas';
 import { ChartLabel, GridLine, VALUE_AXIS_WIDTH, type Position } from './ChartMarks';
-import { ChartTargets } from './ChartTargets';
+import { ChartSelector } from './ChartSelector';
 import { ChartTooltip, TOOLTIP_HEIGHT } from './ChartTooltip';
 
 const COLUMN_CHART_HEIGHT = 164;
@@ -30,8 +30,13 @@ export interface ColumnPlot {
   baselineY: number;
 }
 
-interface ColumnChartProps {
+export interface ChartProps {
+  /** Names the chart for screen readers. */
+  label: string;
   columns: ChartColumn[];
+}
+
+interface ColumnChartProps extends ChartProps {
   /** Extended to round values. */
   domain: [number, number];
   formatTick: (value: number) => string;
@@ -40,6 +45,7 @@ interface ColumnChartProps {
 
 /** The axes, selection and tooltip of a chart. The last value is selected until a tap. */
 export function ColumnChart({
+  label,
   columns,
   domain,
   formatTick,
@@ -91,7 +97,12 @@ export function ColumnChart({
           text={selectedPoint.tooltip}
           chartWidth={width}
         />
-        <ChartTargets targets={points} chartWidth={width} onSelect={setTappedIndex} />
+        <ChartSelector
+          label={label}
+          points={points}
+          selectedIndex={selectedIndex}
+          onSelect={setTappedIndex}
+        />
       </>
     );
   }

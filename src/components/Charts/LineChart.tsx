@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import { PointMarker } from './ChartMarks';
 import { ChartSeries } from './ChartSeries';
-import { ColumnChart, type ChartColumn } from './ColumnChart';
+import { ColumnChart, type ChartProps } from './ColumnChart';
 
 // A shorter axis would exaggerate small changes.
 const MAX_AXIS_MINIMUM = 0.6;
 
 /** Plots ratios from 0 to 1 as percentages. Its `key` works as BarChart's does. */
-export function LineChart({ columns }: { columns: ChartColumn[] }): ReactElement {
+export function LineChart({ label, columns }: ChartProps): ReactElement {
   const { formatPercent } = useFormatters();
   return (
     <ColumnChart
+      label={label}
       columns={columns}
       domain={[Math.min(MAX_AXIS_MINIMUM, ...columns.map(column => column.value ?? 1)), 1]}
       formatTick={formatPercent}

@@ -15,8 +15,8 @@ import { GRADE_CHART_COLORS } from '../../theme/colors';
 import { useAppTheme } from '../../theme/theme';
 import { AnimatedChartLayer, ChartCanvas, ChartLayer } from './ChartCanvas';
 import { ChartLabel, GridLine, PointMarker, VALUE_AXIS_WIDTH, type Position } from './ChartMarks';
+import { ChartSelector } from './ChartSelector';
 import { ChartSeries } from './ChartSeries';
-import { ChartTargets } from './ChartTargets';
 import { ChartTooltip, TOOLTIP_HEIGHT } from './ChartTooltip';
 
 const HEIGHT = 216;
@@ -58,12 +58,18 @@ function useSelectablePoints(curve: ForgettingCurve): (CurvePoint & { descriptio
 }
 
 export function RetentionChart({ curve }: { curve: ForgettingCurve }): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatDate, formatPercent } = useFormatters();
   const today = useToday();
   const points = useSelectablePoints(curve);
   const [selectedOffset, setSelectedOffset] = useState(0);
-  const selectedPoint = points.find(point => point.dayOffset === selectedOffset);
+  const dayOffsets = points.map(point => point.dayOffset);
+  // A new date or a new grade can remove the selected point. Today always has one.
+  const selectedIndex = dayOffsets.indexOf(
+    dayOffsets.includes(selectedOffset) ? selectedOffset : 0,
+  );
+  const selectedPoint = points[selectedIndex];
   const { reviews, pastPoints, forecastPoints, todayPoint, duePoint } = curve;
   const [startOffset, ...laterOffsets] = reviews.map(review => review.dayOffset);
   const endOffset = forecastPoints[forecastPoints.length - 1].dayOffset;
@@ -130,16 +136,15 @@ export function RetentionChart({ curve }: { curve: ForgettingCurve }): ReactElem
             />
           ))}
         </AnimatedChartLayer>
-        {selectedPoint && (
-          <ChartTooltip
-            text={selectedPoint.description}
-            chartWidth={width}
-            {...getPosition(selectedPoint)}
-          />
-        )}
-        <ChartTargets
-          targets={points.map(point => ({ ...point, ...getPosition(point) }))}
+        <ChartTooltip
+          text={selectedPoint.description}
           chartWidth={width}
+          {...getPosition(selectedPoint)}
+        />
+        <ChartSelector
+          label={t('cardDetail.curve')}
+          points={points.map(point => ({ ...point, ...getPosition(point) }))}
+          selectedIndex={selectedIndex}
           onSelect={index => setSelectedOffset(points[index].dayOffset)}
         />
       </>

@@ -71,7 +71,7 @@ export function PeriodCharts({ statistics }: { statistics: Statistics }): ReactE
         emptyMessage={t('stats.reviews.empty')}
       >
         <View style={styles.chart}>
-          <BarChart key={chartKey} columns={reviewColumns} />
+          <BarChart key={chartKey} label={t('stats.reviews.title')} columns={reviewColumns} />
         </View>
       </StatsCard>
       <StatsCard
@@ -89,7 +89,7 @@ export function PeriodCharts({ statistics }: { statistics: Statistics }): ReactE
         emptyMessage={t('stats.accuracy.empty')}
       >
         <View style={styles.chart}>
-          <LineChart key={chartKey} columns={accuracyColumns} />
+          <LineChart key={chartKey} label={t('stats.accuracy.title')} columns={accuracyColumns} />
         </View>
       </StatsCard>
     </>
