@@ -31,6 +31,18 @@ test('the release billing refuses a wrong code, and lifts the quota for a valid 
   await expect(app.getText('unlimited (Premium)')).toBeVisible();
 });
 
+test('a code can be redeemed while no product is on sale', async ({ app, page }) => {
+  await page.route('**/products', route => route.fulfill({ json: { products: [] } }));
+  await page.reload();
+  await openPaywall(app);
+
+  await app.press('Enter a code');
+  await page.getByRole('textbox', { name: 'Activation code' }).fill(await issueActivationCode());
+  await app.press('Redeem code');
+
+  await expect(app.getText('Premium is active')).toBeVisible();
+});
+
 test('a guest who buys is asked to add an email', async ({ app, page }) => {
   await app.press('Subscribe · ₩39,000');
   await app.press('Add an email');

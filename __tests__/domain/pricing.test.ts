@@ -1,4 +1,8 @@
-import { calculateMonthlyPrice, calculateSavingPercent } from '../../src/domain/pricing';
+import {
+  calculateMonthlyPrice,
+  calculateSavingPercent,
+  findCheapestPeriod,
+} from '../../src/domain/pricing';
 import { formatPrice } from '../../src/i18n/billingDescriptions';
 
 const YEARLY = { durationDays: 365, priceMinorUnits: 39_000, currency: 'KRW' };
@@ -25,4 +29,10 @@ test.each([
   [499, 'USD', '$4.99'],
 ])('formats %i minor units of %s as %s', (minorUnits, currency, expectedText) => {
   expect(formatPrice(minorUnits, currency, 'en')).toBe(expectedText);
+});
+
+test('the cheapest period has the lowest daily price in the first currency', () => {
+  const dollarPeriod = { durationDays: 30, priceMinorUnits: 399, currency: 'USD' };
+
+  expect(findCheapestPeriod([MONTHLY, dollarPeriod, YEARLY])).toBe(YEARLY);
 });

@@ -26,3 +26,11 @@ export function calculateSavingPercent(period: PricedPeriod, periods: PricedPeri
   const saving = regularCost - period.priceMinorUnits * shortest.durationDays;
   return saving > 0 ? Math.floor((100 * saving) / regularCost) : 0;
 }
+
+/** Compares the daily prices in the currency of the first period. */
+export function findCheapestPeriod(periods: PricedPeriod[]): PricedPeriod | undefined {
+  return minBy(
+    periods.filter(({ currency }) => currency === periods[0].currency),
+    ({ priceMinorUnits, durationDays }) => priceMinorUnits / durationDays,
+  );
+}

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { describeMissingPremium } from '../i18n/billingDescriptions';
 import { describeError } from '../i18n/errorDescriptions';
 import { ApiError } from '../services/api/apiError';
-import { purchaseProduct, restorePurchases } from '../services/billing/purchases';
+import {
+  purchaseProduct,
+  redeemActivationCode,
+  restorePurchases,
+} from '../services/billing/purchases';
 import type {
   ActivationCodeRequest,
   Product,
@@ -24,6 +28,7 @@ export interface Checkout {
   /** Set while the billing waits for an activation code. */
   codeSheet: CodeSheetProps | null;
   startPurchase: (product: Product) => void;
+  startRedemption: () => void;
   startRestore: () => void;
 }
 
@@ -37,10 +42,16 @@ export function useCheckout(): Checkout {
       ),
   };
   const { data, error, isPending, mutate, variables } = useAccountMutation(
-    (services, request: Product | 'restore'): Promise<PurchaseResult> =>
-      request === 'restore'
-        ? restorePurchases(services)
-        : purchaseProduct(services, request, presenter),
+    (services, request: Product | 'redeem' | 'restore'): Promise<PurchaseResult> => {
+      switch (request) {
+        case 'redeem':
+          return redeemActivationCode(services, presenter);
+        case 'restore':
+          return restorePurchases(services);
+        default:
+          return purchaseProduct(services, request, presenter);
+      }
+    },
   );
   const operation = variables === 'restore' ? 'restore' : 'purchase';
   const entitlement = data === 'cancelled' ? undefined : data;
@@ -60,6 +71,7 @@ export function useCheckout(): Checkout {
     errorMessage: describeFailure(),
     codeSheet,
     startPurchase: mutate,
+    startRedemption: () => mutate('redeem'),
     startRestore: () => mutate('restore'),
   };
 }

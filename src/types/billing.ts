@@ -7,7 +7,8 @@ export type Entitlement = ApiSchemas['Entitlement'];
 export type PurchaseResult = Entitlement | 'cancelled';
 
 export interface ActivationCodeRequest {
-  product: Product;
+  /** Where to buy a code; null when the learner only redeems one. */
+  purchaseUrl: string | null;
   redeemCode(code: string): Promise<Entitlement>;
 }
 
@@ -21,6 +22,8 @@ export interface PurchasePresenter {
 export interface Billing {
   getProducts(): Promise<Product[]>;
   purchase(product: Product, presenter: PurchasePresenter): Promise<PurchaseResult>;
+  /** Asks for a code that the learner already holds. It needs no product on sale. */
+  redeem(presenter: PurchasePresenter): Promise<PurchaseResult>;
   restore(): Promise<Entitlement>;
   currentEntitlement(): Promise<Entitlement>;
 }

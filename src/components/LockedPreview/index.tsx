@@ -5,10 +5,12 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../AppText';
 import { Artwork, type ArtworkName } from '../Artwork';
 import { Badge } from '../Badge';
-import { Button, type ButtonProps } from '../Button';
+import { Button } from '../Button';
+import { StartingPrice } from './StartingPrice';
 
 export function PremiumBadge(): ReactElement {
   const { t } = useTranslation();
@@ -20,17 +22,21 @@ export function ExampleBadge(): ReactElement {
   return <Badge tone="neutral" icon={Eye} label={t('stats.locked.example')} />;
 }
 
-/** Opens the paywall. */
-export function UnlockButton(buttonProps: Pick<ButtonProps, 'isSmall' | 'variant'>): ReactElement {
+/** Opens the paywall. The small form, for use inside a card, shows no price. */
+export function UnlockButton({ isSmall = false }: { isSmall?: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   return (
-    <Button
-      icon={LockOpen}
-      label={t('stats.locked.unlock')}
-      onPress={() => navigation.navigate('Paywall', { reason: 'premiumFeature' })}
-      {...buttonProps}
-    />
+    <View style={styles.action}>
+      <Button
+        isSmall={isSmall}
+        icon={LockOpen}
+        label={t('stats.locked.unlock')}
+        onPress={() => navigation.navigate('Paywall', { reason: 'premiumFeature' })}
+      />
+      {!isSmall && !isShortWindow && <StartingPrice />}
+    </View>
   );
 }
 
@@ -67,5 +73,6 @@ export function LockedPreview({
 }
 
 const styles = StyleSheet.create({
+  action: { gap: 8 },
   introduction: { gap: 6, paddingHorizontal: 12, paddingBottom: 6 },
 });

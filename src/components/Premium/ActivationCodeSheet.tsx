@@ -11,17 +11,38 @@ import { ErrorMessage } from '../ErrorMessage';
 import { FormSheet } from '../FormSheet';
 import { TextField } from '../TextField';
 
+function ShopLink({ purchaseUrl }: { purchaseUrl: string }): ReactElement {
+  const { t } = useTranslation();
+  const shopVisit = useAccountMutation(({ operatingSystem }) =>
+    operatingSystem.openUrl(purchaseUrl),
+  );
+  return (
+    <>
+      <AppText variant="bodySmall" color="textMuted">
+        {t('paywall.code.message')}
+      </AppText>
+      <Button
+        variant="outline"
+        icon={ExternalLink}
+        label={t('paywall.code.get')}
+        onPress={shopVisit.mutate}
+      />
+      {shopVisit.isError && (
+        <ErrorMessage message={t('paywall.code.shopFailed', { url: purchaseUrl })} />
+      )}
+      <Divider />
+    </>
+  );
+}
+
 export function ActivationCodeSheet({
-  product,
+  purchaseUrl,
   redeemCode,
   onFinish,
 }: CodeSheetProps): ReactElement {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const [isCodeMissing, setIsCodeMissing] = useState(false);
-  const shopVisit = useAccountMutation(({ operatingSystem }) =>
-    operatingSystem.openUrl(product.purchaseUrl),
-  );
   const redemption = useAccountMutation((_services, submittedCode: string) =>
     redeemCode(submittedCode),
   );
@@ -49,19 +70,7 @@ export function ActivationCodeSheet({
 
   return (
     <FormSheet title={t('paywall.code.title')} isDirty={code !== ''} onClose={cancelPurchase}>
-      <AppText variant="bodySmall" color="textMuted">
-        {t('paywall.code.message')}
-      </AppText>
-      <Button
-        variant="outline"
-        icon={ExternalLink}
-        label={t('paywall.code.get')}
-        onPress={shopVisit.mutate}
-      />
-      {shopVisit.isError && (
-        <ErrorMessage message={t('paywall.code.shopFailed', { url: product.purchaseUrl })} />
-      )}
-      <Divider />
+      {purchaseUrl !== null && <ShopLink purchaseUrl={purchaseUrl} />}
       <TextField
         label={t('paywall.code.label')}
         placeholder="XXXX-XXXX-XXXX-XXXX"

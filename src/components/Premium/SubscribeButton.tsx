@@ -12,22 +12,29 @@ import { ErrorMessage } from '../ErrorMessage';
 
 interface SubscribeButtonProps {
   checkout: Checkout;
+  /** Without one, the button redeems a code that the learner already holds. */
   product: Product | undefined;
+  hasLoadedProducts: boolean;
 }
 
-export function SubscribeButton({ checkout, product }: SubscribeButtonProps): ReactElement {
+export function SubscribeButton({
+  checkout,
+  product,
+  hasLoadedProducts,
+}: SubscribeButtonProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isOnline = useIsOnline();
   const price = product && formatPrice(product.priceMinorUnits, product.currency, language);
+  const fallbackLabel = t(hasLoadedProducts ? 'paywall.code.enter' : 'paywall.subscribe');
   return (
     <View style={styles.container}>
       {checkout.errorMessage !== null && <ErrorMessage message={checkout.errorMessage} />}
       <Button
-        label={price ? t('paywall.subscribeForPrice', { price }) : t('paywall.subscribe')}
-        isDisabled={!product || !isOnline || checkout.pendingOperation === 'restore'}
+        label={price ? t('paywall.subscribeForPrice', { price }) : fallbackLabel}
+        isDisabled={!hasLoadedProducts || !isOnline || checkout.pendingOperation === 'restore'}
         isPending={checkout.pendingOperation === 'purchase'}
-        onPress={() => product && checkout.startPurchase(product)}
+        onPress={() => (product ? checkout.startPurchase(product) : checkout.startRedemption())}
       />
       {product && (
         <AppText variant="labelSmall" weight="medium" color="textMuted" align="center">

@@ -74,7 +74,11 @@ export function PaywallScreen({
         header={<AppBar onClose={navigation.goBack} trailing={restoreButton} />}
         footer={
           <View>
-            <SubscribeButton checkout={checkout} product={product} />
+            <SubscribeButton
+              checkout={checkout}
+              product={product}
+              hasLoadedProducts={productsQuery.data !== undefined}
+            />
             {!isShortWindow && <PaywallLinks />}
           </View>
         }

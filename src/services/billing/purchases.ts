@@ -51,13 +51,12 @@ export async function restorePurchases(services: Services): Promise<Entitlement>
   return cacheEntitlement(services, token, () => getBilling(services).restore());
 }
 
-export async function purchaseProduct(
+async function completePurchase(
   services: Services,
-  product: Product,
-  presenter: PurchasePresenter,
+  requestPurchase: (billing: Billing) => Promise<PurchaseResult>,
 ): Promise<PurchaseResult> {
   const token = await acquireToken(services);
-  const result = await getBilling(services).purchase(product, presenter);
+  const result = await requestPurchase(getBilling(services));
   if (result === 'cancelled') {
     return result;
   }
@@ -65,4 +64,19 @@ export async function purchaseProduct(
     trackEvent(services, 'purchase_completed');
   }
   return cacheEntitlement(services, token, async () => result);
+}
+
+export function purchaseProduct(
+  services: Services,
+  product: Product,
+  presenter: PurchasePresenter,
+): Promise<PurchaseResult> {
+  return completePurchase(services, billing => billing.purchase(product, presenter));
+}
+
+export function redeemActivationCode(
+  services: Services,
+  presenter: PurchasePresenter,
+): Promise<PurchaseResult> {
+  return completePurchase(services, billing => billing.redeem(presenter));
 }
