@@ -4,7 +4,9 @@ const LEARNER = { dayCount: 50, newCardsPerDay: 4, maxReviewsPerDay: 100, daysTo
 
 test('the final review is done for the day after its share is graded', async ({ app }) => {
   await app.launchSampleLearner(LEARNER, { isOnline: false });
-  const shareCount = Number(/(\d+) today/.exec(await app.getButton('Final review').innerText())[1]);
+  const shareCount = Number(
+    /(\d+) extra today/.exec(await app.getButton('Final review').innerText())[1],
+  );
 
   await app.press('Final review');
   await app.gradeCards('Knew it', shareCount);
@@ -29,7 +31,7 @@ test('Home spreads a backlog of 200 cards over a week', async ({ app, page }) =>
 
   await app.reopenAt('2028-03-01T09:00:00+09:00');
 
-  await expect(app.getText('your overdue cards clear in about 7 days')).toBeVisible();
+  await expect(app.getText('Overdue cards clear in about 7 days')).toBeVisible();
   await app.press('Start review');
   await expect(page.getByRole('progressbar', { name: 'Card 1 of 30' })).toBeVisible();
 });

@@ -6,8 +6,8 @@ import { buildInserts, type SqlRow } from './sql';
 
 export const CARD_STATE_COLUMNS = `card_id AS cardId, ef, reps, interval_days AS intervalDays,
   lapses, due_at AS dueAt, last_grade AS lastGrade, last_reviewed_at AS lastReviewedAt,
-  first_reviewed_on AS firstReviewedOn, last_reviewed_on AS lastReviewedOn, is_weak AS isWeak,
-  miss_count AS missCount`;
+  first_reviewed_on AS firstReviewedOn, last_reviewed_on AS lastReviewedOn,
+  last_due_review_on AS lastDueReviewOn, is_weak AS isWeak, miss_count AS missCount`;
 
 export function parseCardStateRow(row: SqlRow<CardState>): CardState {
   return { ...row, isWeak: Boolean(row.isWeak) };
@@ -26,6 +26,7 @@ export function buildCardStateUpserts(states: CardState[]): SqlStatement[] {
     last_reviewed_at: state.lastReviewedAt,
     first_reviewed_on: state.firstReviewedOn,
     last_reviewed_on: state.lastReviewedOn,
+    last_due_review_on: state.lastDueReviewOn,
     is_weak: state.isWeak,
     miss_count: state.missCount,
     sync_status: 'pending',

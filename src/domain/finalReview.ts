@@ -17,9 +17,13 @@ export function isFinalReviewPeriod(today: LocalDate, examDate: LocalDate): bool
   return today < examDate && countDaysBetween(today, examDate) <= FINAL_REVIEW_DAYS;
 }
 
+export function getFinalReviewStart(examDate: LocalDate): LocalDate {
+  return addDays(examDate, -FINAL_REVIEW_DAYS);
+}
+
 /** Returns the cards that SM-2 alone would not show in the final period, most urgent first. */
 export function selectFinalReviewCards(cards: StudiedCard[], examDate: LocalDate): StudiedCard[] {
-  const periodStart = addDays(examDate, -FINAL_REVIEW_DAYS);
+  const periodStart = getFinalReviewStart(examDate);
   const candidates = cards
     .filter(card => card.dueAt >= examDate && card.lastReviewedOn < periodStart)
     .map(card => ({ ...card, examStrength: calculateMemoryStrength(card, examDate) }));
@@ -34,14 +38,13 @@ export function calculateDailyShare(
   return Math.ceil(cardCount / countDaysBetween(today, examDate));
 }
 
-/** Counts the free reviews before the exam that the cards already due by then leave unused. */
+/** Counts the free reviews before the exam that the `dueCount` cards due by then leave unused. */
 export function calculateFreeCapacity(
-  cards: StudiedCard[],
+  dueCount: number,
   remainingTodayCount: number,
   today: LocalDate,
   examDate: LocalDate,
 ): number {
   const laterDayCount = countDaysBetween(today, examDate) - 1;
-  const dueCount = cards.filter(card => card.dueAt < examDate).length;
   return Math.max(0, remainingTodayCount + laterDayCount * FREE_CARDS_PER_DAY - dueCount);
 }

@@ -15,7 +15,7 @@ export interface CardCounts {
   dueTomorrowCount: number;
   unseenCount: number;
   introducedTodayCount: number;
-  /** Cards from earlier days whose schedule a grade changed today. */
+  /** Due cards that were graded today. A lapse in early practice does not count. */
   rescheduledTodayCount: number;
   weakCount: number;
 }

@@ -15,7 +15,7 @@ import { countQueuedCards } from '../domain/queue';
 import { useHomeSummary } from '../hooks/queries/useHomeSummary';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useStartReview } from '../hooks/useStartReview';
-import { listDailyCardIds, listExtraCardIds } from '../services/reviewQueue';
+import { listDailyCardIds } from '../services/reviewQueue';
 
 const PLACEHOLDER = (
   <>
@@ -32,8 +32,6 @@ export function HomeScreen(): ReactElement {
   const startReview = useStartReview();
   const startDailyReview = (): void =>
     startReview({ mode: 'review', listCardIds: listDailyCardIds });
-  const startExtraReview = (): void =>
-    startReview({ mode: 'review', listCardIds: listExtraCardIds });
 
   return (
     <ScreenContainer header={<HomeAppBar streakDays={summaryQuery.data?.streakDays} />}>
@@ -46,7 +44,7 @@ export function HomeScreen(): ReactElement {
               {countQueuedCards(summary.queueSize) > 0 ? (
                 <QueueHero summary={summary} onStartReview={startDailyReview} />
               ) : (
-                <DoneHero summary={summary} onLearnMore={startExtraReview} />
+                <DoneHero summary={summary} />
               )}
               <HomeNotices summary={summary} />
               <RoutineList summary={summary} onStartReview={startDailyReview} />

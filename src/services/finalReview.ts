@@ -1,5 +1,5 @@
 import { defineMetadataEntry } from '../database/metadataRepository';
-import { listStudiedCards } from '../database/queueRepository';
+import { getFinalReviewCounts, listStudiedCards } from '../database/queueRepository';
 import type { LocalDate } from '../domain/calendar';
 import {
   calculateDailyShare,
@@ -8,13 +8,12 @@ import {
   selectFinalReviewCards,
 } from '../domain/finalReview';
 import { getToday } from './localTime';
-import { getProfile } from './profile';
-import { getQuota } from './quota';
+import { getDailyStatus, type DailyStatus } from './quota';
 import type { Services } from './services';
 
 export interface FinalReview {
   /** What is left of today's share. */
-  todayCardIds: string[];
+  todayCount: number;
   remainingCount: number;
   /** Set when the free quota cannot fit `remainingCount`. */
   freeCapacity: number | null;
@@ -52,25 +51,35 @@ async function getDeferredCount(
 }
 
 /** Returns null outside the final period, and once no card is left. */
-export async function getFinalReview(services: Services): Promise<FinalReview | null> {
+export async function getFinalReview(
+  services: Services,
+  { profile: { examDate }, quota }: DailyStatus,
+): Promise<FinalReview | null> {
   const today = getToday(services.clock);
-  const { examDate } = await getProfile(services);
   if (examDate === null || !isFinalReviewPeriod(today, examDate)) {
     return null;
   }
-  const [studiedCards, quota] = await Promise.all([
-    listStudiedCards(services.database),
-    getQuota(services),
-  ]);
-  const cardIds = selectFinalReviewCards(studiedCards, examDate).map(card => card.id);
-  if (cardIds.length === 0) {
+  const { remainingCount, dueCount } = await getFinalReviewCounts(services.database, examDate);
+  if (remainingCount === 0) {
     return null;
   }
-  const deferredCount = await getDeferredCount(services, examDate, cardIds.length);
-  const capacity = calculateFreeCapacity(studiedCards, quota.remainingCardCount, today, examDate);
+  const deferredCount = await getDeferredCount(services, examDate, remainingCount);
+  const capacity = calculateFreeCapacity(dueCount, quota.remainingCardCount, today, examDate);
   return {
-    todayCardIds: cardIds.slice(0, Math.max(0, cardIds.length - deferredCount)),
-    remainingCount: cardIds.length,
-    freeCapacity: capacity < cardIds.length ? capacity : null,
+    todayCount: Math.max(0, remainingCount - deferredCount),
+    remainingCount,
+    freeCapacity: capacity < remainingCount ? capacity : null,
   };
+}
+
+/** Lists what is left of today's share, most urgent first. */
+export async function listFinalReviewCardIds(services: Services): Promise<string[]> {
+  const dailyStatus = await getDailyStatus(services);
+  const { examDate } = dailyStatus.profile;
+  const finalReview = await getFinalReview(services, dailyStatus);
+  if (examDate === null || finalReview === null) {
+    return [];
+  }
+  const cards = selectFinalReviewCards(await listStudiedCards(services.database), examDate);
+  return cards.slice(0, finalReview.todayCount).map(card => card.id);
 }

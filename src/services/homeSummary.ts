@@ -1,11 +1,10 @@
 import { sumBy } from 'es-toolkit/math';
-import { listChallengeScores, type ChallengeScore } from '../database/challengeRunRepository';
-import { countStreakDays, getTotals } from '../database/hourlyStatisticsRepository';
+import { countStreakDays } from '../database/hourlyStatisticsRepository';
 import { listRetentionGroups } from '../database/queueRepository';
-import type { AnswerTotals } from '../domain/answerTotals';
 import type { Language } from '../domain/catalog';
-import { countQueuedCards, limitQueueSize, type QueueSize } from '../domain/queue';
-import { calculateMemoryStrength } from '../domain/retention';
+import type { ChallengeScore } from '../domain/challenge';
+import { countQueuedCards } from '../domain/queue';
+import { calculateRetention } from '../domain/retention';
 import { getFinalReview, type FinalReview } from './finalReview';
 import { getToday } from './localTime';
 import { getQueueStatus, type QueueStatus } from './reviewQueue';
@@ -25,25 +24,21 @@ export interface RoutineProgress {
 }
 
 export interface HomeSummary extends QueueStatus {
-  /** Cut to the remaining quota. */
-  queueSize: QueueSize;
   finalReview: FinalReview | null;
   routine: RoutineProgress;
   dailyTheory: TheoryDetail | null;
   /** Today's best run that has an answer. */
   bestChallengeScore: ChallengeScore | null;
-  todayTotals: AnswerTotals;
   streakDays: number;
   memory: MemorySummary;
 }
 
 async function getMemorySummary({ database, clock }: Services): Promise<MemorySummary> {
-  const today = getToday(clock);
-  const groups = await listRetentionGroups(database);
+  const groups = await listRetentionGroups(database, getToday(clock));
   const studiedCardCount = sumBy(groups, group => group.cardCount);
   const totalStrength = sumBy(
     groups,
-    group => group.cardCount * calculateMemoryStrength(group, today),
+    group => group.cardCount * calculateRetention(group.elapsedRatio, 1),
   );
   return {
     studiedCardCount,
@@ -56,32 +51,26 @@ export function getStreakDays({ database, clock }: Services): Promise<number> {
 }
 
 export async function getHomeSummary(services: Services, language: Language): Promise<HomeSummary> {
-  const today = getToday(services.clock);
-  const [queueStatus, finalReview, dailyTheory, challengeScores, todayTotals, streakDays, memory] =
-    await Promise.all([
-      getQueueStatus(services),
-      getFinalReview(services),
-      getDailyTheory(services, language),
-      listChallengeScores(services.database, today),
-      getTotals(services.database, today, today),
-      getStreakDays(services),
-      getMemorySummary(services),
-    ]);
+  const [queueStatus, dailyTheory, streakDays, memory] = await Promise.all([
+    getQueueStatus(services),
+    getDailyTheory(services, language),
+    getStreakDays(services),
+    getMemorySummary(services),
+  ]);
+  const { challengeScores, queueSize } = queueStatus;
+  const finalReview = await getFinalReview(services, queueStatus);
   const bestChallengeScore = challengeScores.find(score => score.answeredCount > 0) ?? null;
-  const queueSize = limitQueueSize(queueStatus.queueSize, queueStatus.quota.remainingCardCount);
   const routine = {
-    isTheoryDone: dailyTheory?.lastReadOn === today,
+    isTheoryDone: dailyTheory?.lastReadOn === getToday(services.clock),
     isChallengeDone: bestChallengeScore !== null,
     isReviewDone: countQueuedCards(queueSize) === 0,
   };
   return {
     ...queueStatus,
-    queueSize,
     finalReview,
     routine,
     dailyTheory,
     bestChallengeScore,
-    todayTotals,
     streakDays,
     memory,
   };

@@ -11,39 +11,41 @@ import { selectPlannedDueCards, sumPlanCounts, type TargetProgress } from '../do
 import {
   calculateQueueSize,
   EXTRA_CARD_COUNT,
+  limitQueueSize,
   type CardCounts,
   type QueueSize,
 } from '../domain/queue';
-import type { Quota } from '../domain/quota';
 import { getToday } from './localTime';
 import { getProfile } from './profile';
-import { getQuota } from './quota';
+import { getDailyStatus, type DailyStatus } from './quota';
 import type { Services } from './services';
 import { findActivePlan } from './studyPlan';
 
-export interface QueueStatus {
+export interface QueueStatus extends DailyStatus {
   cardCounts: CardCounts;
-  quota: Quota;
-  /** Before the quota is applied. */
+  /** Cut to the remaining quota. */
   queueSize: QueueSize;
   /** Today's targets while a study plan is active. They determine `queueSize`. */
   planTargets: TargetProgress[] | null;
 }
 
+function calculatePlannedQueueSize(targets: TargetProgress[]): QueueSize {
+  const { dueCount, newCount } = sumPlanCounts(targets);
+  return { dueCount, newCount, catchUpDayCount: null };
+}
+
 export async function getQueueStatus(services: Services): Promise<QueueStatus> {
-  const [cardCounts, profile, quota, plan] = await Promise.all([
+  const [cardCounts, dailyStatus] = await Promise.all([
     getCardCounts(services.database, getToday(services.clock)),
-    getProfile(services),
-    getQuota(services),
-    findActivePlan(services),
+    getDailyStatus(services),
   ]);
-  if (plan === null) {
-    const queueSize = calculateQueueSize(cardCounts, profile.newCardsPerDay, quota.tier);
-    return { cardCounts, quota, queueSize, planTargets: null };
-  }
-  const { dueCount, newCount } = sumPlanCounts(plan.todayTargets);
-  const queueSize = { dueCount, newCount, catchUpDayCount: null };
-  return { cardCounts, quota, queueSize, planTargets: plan.todayTargets };
+  const { profile, quota } = dailyStatus;
+  const planTargets = (await findActivePlan(services, dailyStatus))?.todayTargets ?? null;
+  const unlimitedSize = planTargets
+    ? calculatePlannedQueueSize(planTargets)
+    : calculateQueueSize(cardCounts, profile.newCardsPerDay, quota.tier);
+  const queueSize = limitQueueSize(unlimitedSize, quota.remainingCardCount);
+  return { ...dailyStatus, cardCounts, queueSize, planTargets };
 }
 
 async function loadNewCardSelection(
@@ -76,6 +78,7 @@ export async function listPlannedCardIds(
     selectNewCardIds({
       ...selection,
       newCards: selection.newCards.filter(card => card.subjectId === subjectId),
+      theories: selection.theories.filter(theory => theory.subjectId === subjectId),
       limit: newCount,
     }),
   );
@@ -89,16 +92,20 @@ export async function listDailyCardIds(services: Services): Promise<string[]> {
     return listPlannedCardIds(services, planTargets);
   }
   const [dueCards, newCardIds] = await Promise.all([
-    listDueCards(services.database, getToday(services.clock)),
+    listDueCards(services.database, getToday(services.clock), queueSize.dueCount),
     listNewCardIds(services, queueSize.newCount),
   ]);
-  return [...dueCards.slice(0, queueSize.dueCount).map(card => card.id), ...newCardIds];
+  return [...dueCards.map(card => card.id), ...newCardIds];
 }
 
 /** Lists a few cards beyond today's queue: the rest of the backlog if there is one, else new cards. */
 export async function listExtraCardIds(services: Services): Promise<string[]> {
-  const dueCards = await listDueCards(services.database, getToday(services.clock));
+  const dueCards = await listDueCards(
+    services.database,
+    getToday(services.clock),
+    EXTRA_CARD_COUNT,
+  );
   return dueCards.length > 0
-    ? dueCards.slice(0, EXTRA_CARD_COUNT).map(card => card.id)
+    ? dueCards.map(card => card.id)
     : listNewCardIds(services, EXTRA_CARD_COUNT);
 }

@@ -5,7 +5,7 @@ import { hasErrorCode } from './api/apiError';
 import type { ApiSchemas } from './api/types';
 import { getToday } from './localTime';
 import { getProfile } from './profile';
-import { getQuota } from './quota';
+import { getDailyStatus, type DailyStatus } from './quota';
 import { defineServerCache } from './serverCache';
 import type { Services } from './services';
 
@@ -69,18 +69,20 @@ export function stopStudyPlan(services: Services): Promise<CurrentStudyPlan> {
 }
 
 /** Needs no network. Null without premium, or unless the cached plan covers today and this exam. */
-export async function findActivePlan(services: Services): Promise<ActivePlan | null> {
+export async function findActivePlan(
+  services: Services,
+  dailyStatus?: DailyStatus,
+): Promise<ActivePlan | null> {
   const today = getToday(services.clock);
   const plan = (await studyPlanCache.getValue(services))?.plan;
   if (!plan?.days.some(day => day.date === today)) {
     return null;
   }
-  const [{ tier }, { examDate }, subjects] = await Promise.all([
-    getQuota(services),
-    getProfile(services),
+  const [{ profile, quota }, subjects] = await Promise.all([
+    dailyStatus ?? getDailyStatus(services),
     listSubjectCardCounts(services.database, today),
   ]);
-  if (tier !== 'premium' || plan.examDate !== examDate) {
+  if (quota.tier !== 'premium' || plan.examDate !== profile.examDate) {
     return null;
   }
   const days = plan.days.filter(day => day.date >= today);

@@ -1,9 +1,14 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateAccuracy } from '../../domain/answerTotals';
 import { EXTRA_CARD_COUNT } from '../../domain/queue';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useStartReview, type ReviewRequest } from '../../hooks/useStartReview';
+import { MISSING_VALUE } from '../../i18n/statisticsDescriptions';
+import { listFinalReviewCardIds } from '../../services/finalReview';
 import type { HomeSummary } from '../../services/homeSummary';
+import { listExtraCardIds } from '../../services/reviewQueue';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Divider } from '../Divider';
@@ -12,28 +17,52 @@ import { SurfaceCard } from '../SurfaceCard';
 import { HeroHeadline } from './HeroHeadline';
 import { QuotaLine } from './QuotaLine';
 
-interface DoneHeroProps {
-  summary: HomeSummary;
-  onLearnMore: () => void;
+interface NextStep {
+  title: string;
+  /** Null when no card is left to offer. */
+  actionLabel: string | null;
+  listCardIds: ReviewRequest['listCardIds'];
 }
 
-export function DoneHero({ summary, onLearnMore }: DoneHeroProps): ReactElement {
+function describeNextStep(t: TFunction, { cardCounts, finalReview, quota }: HomeSummary): NextStep {
+  if (quota.remainingCardCount === 0) {
+    return {
+      title: t('home.done.quotaTitle'),
+      actionLabel: t('home.done.keepGoing'),
+      listCardIds: listExtraCardIds,
+    };
+  }
+  if (finalReview !== null && finalReview.todayCount > 0) {
+    return {
+      title: t('home.done.finalReviewTitle'),
+      actionLabel: t('home.done.startFinalReview'),
+      listCardIds: listFinalReviewCardIds,
+    };
+  }
+  const hasBacklog = cardCounts.dueCount > 0;
+  const availableCount = hasBacklog ? cardCounts.dueCount : cardCounts.unseenCount;
+  const count = Math.min(EXTRA_CARD_COUNT, availableCount, quota.remainingCardCount);
+  const label = t(hasBacklog ? 'home.done.reviewMore' : 'home.done.learnMore', { count });
+  return {
+    title: t('home.done.title'),
+    actionLabel: count > 0 ? label : null,
+    listCardIds: listExtraCardIds,
+  };
+}
+
+export function DoneHero({ summary }: { summary: HomeSummary }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatters();
+  const startReview = useStartReview();
   const { cardCounts, todayTotals, quota } = summary;
+  const { title, actionLabel, listCardIds } = describeNextStep(t, summary);
   const accuracy = calculateAccuracy(todayTotals);
-  const isQuotaReached = quota.remainingCardCount === 0;
   const hasBacklog = cardCounts.dueCount > 0;
-  const extraCount = Math.min(
-    EXTRA_CARD_COUNT,
-    hasBacklog ? cardCounts.dueCount : cardCounts.unseenCount,
-    quota.remainingCardCount,
-  );
   return (
     <SurfaceCard variant="hero">
       <HeroHeadline artwork="done">
         <AppText role="heading" variant="titleLarge" color="textOnInverse">
-          {t(isQuotaReached ? 'home.done.quotaTitle' : 'home.done.title')}
+          {title}
         </AppText>
       </HeroHeadline>
       <QuotaLine quota={quota} />
@@ -43,7 +72,7 @@ export function DoneHero({ summary, onLearnMore }: DoneHeroProps): ReactElement 
         metrics={[
           { value: formatNumber(todayTotals.reviewCount), label: t('home.done.reviewed') },
           {
-            value: accuracy === null ? '–' : formatPercent(accuracy),
+            value: accuracy === null ? MISSING_VALUE : formatPercent(accuracy),
             label: t('home.done.correct'),
           },
           {
@@ -52,18 +81,12 @@ export function DoneHero({ summary, onLearnMore }: DoneHeroProps): ReactElement 
           },
         ]}
       />
-      {(isQuotaReached || extraCount > 0) && (
+      {actionLabel !== null && (
         <Button
           isSmall
           variant="outlineInverse"
-          label={
-            isQuotaReached
-              ? t('home.done.keepGoing')
-              : t(hasBacklog ? 'home.done.reviewMore' : 'home.done.learnMore', {
-                  count: extraCount,
-                })
-          }
-          onPress={onLearnMore}
+          label={actionLabel}
+          onPress={() => startReview({ mode: 'review', listCardIds })}
         />
       )}
     </SurfaceCard>

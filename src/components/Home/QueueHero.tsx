@@ -34,7 +34,6 @@ export function QueueHero({ summary, onStartReview }: QueueHeroProps): ReactElem
         doneCount: planCounts.doneCount,
         targetCount: countTargetCards(planCounts),
       }),
-    isMixed && t('home.queue.breakdown', { dueCount, newCount }),
     beyondQuotaCount > 0 && t('home.queue.beyondQuota', { count: beyondQuotaCount }),
     catchUpDayCount !== null && t('home.queue.catchUp', { count: catchUpDayCount }),
   ].filter(Boolean);

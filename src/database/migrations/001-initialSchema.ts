@@ -80,6 +80,7 @@ export const INITIAL_SCHEMA: string[] = [
     last_reviewed_at TEXT,
     first_reviewed_on TEXT,
     last_reviewed_on TEXT,
+    last_due_review_on TEXT,
     is_weak INTEGER NOT NULL,
     miss_count INTEGER NOT NULL,
     sync_status TEXT NOT NULL
@@ -154,7 +155,7 @@ export const INITIAL_SCHEMA: string[] = [
 
   `CREATE VIEW active_cards AS
     SELECT cards.id AS id, theory_id, subject_id, sort_index, type, difficulty, compare_theory_id,
-      due_at, scheduled_on, first_reviewed_on, last_reviewed_on,
+      due_at, scheduled_on, first_reviewed_on, last_reviewed_on, last_due_review_on,
       ifnull(interval_days, 0) AS interval_days,
       ifnull(is_weak, 0) AS is_weak,
       ifnull(miss_count, 0) AS miss_count,

@@ -3,5 +3,5 @@ import { findActivePlan, type ActivePlan } from '../../services/studyPlan';
 import { useLocalQuery } from './useLocalQuery';
 
 export function useActivePlan(): UseQueryResult<ActivePlan | null> {
-  return useLocalQuery(['activePlan'], findActivePlan);
+  return useLocalQuery(['activePlan'], services => findActivePlan(services));
 }
