@@ -34,6 +34,15 @@ describe('the daily queue', () => {
     expect(await listDailyCardIds(services)).toEqual(['tyler-mcq', 'piaget-mcq', 'piaget-flash']);
   });
 
+  it('is cut to the remaining free quota', async () => {
+    await updateProfile(services, { trialStartedAt: '2027-01-01T00:00:00.000Z' });
+    for (let gradeIndex = 0; gradeIndex < 28; gradeIndex += 1) {
+      await gradeCard(services, CARD_ID, 'knewIt');
+    }
+
+    expect(await listDailyCardIds(services)).toHaveLength(2);
+  });
+
   it('leaves out a suspended card', async () => {
     await setCardFlag(services, { cardId: CARD_ID, kind: 'suspension', isSet: true });
 
