@@ -21,16 +21,21 @@ iframe {
 }
 
 aside {
-  display: grid;
-  gap: 10px;
-  align-content: start;
-  width: 340px;
+  width: min(730px, 100vw - 470px);
   height: min(856px, 100vh - 20px);
   overflow-y: auto;
 }
 
+.sections {
+  columns: 320px;
+  column-gap: 10px;
+  margin-top: 10px;
+}
+
 section {
   display: flex;
+  margin-bottom: 10px;
+  break-inside: avoid;
   flex-wrap: wrap;
   gap: 6px;
   padding: 14px;
@@ -66,4 +71,12 @@ select {
 
 button[aria-pressed='true'] {
   background: #ffd700;
+}
+
+mark {
+  padding: 2px 6px;
+  border-radius: 6px;
+  background: #fff6c7;
+  font-family: Pretendard-Bold, sans-serif;
+  user-select: all;
 }

@@ -29,13 +29,15 @@ function ControlPanel(): ReactElement {
       <iframe ref={frameRef} title="Chalkdeck" src="./" />
       <aside onClick={refreshPanel} onChange={refreshPanel}>
         <h1>Control panel</h1>
-        {preview &&
-          sections.map(({ title, Controls }) => (
-            <section key={title}>
-              <h2>{title}</h2>
-              <Controls preview={preview} reloadApp={reloadApp} />
-            </section>
-          ))}
+        <div className="sections">
+          {preview &&
+            sections.map(({ title, Controls }) => (
+              <section key={title}>
+                <h2>{title}</h2>
+                <Controls preview={preview} reloadApp={reloadApp} />
+              </section>
+            ))}
+        </div>
       </aside>
     </main>
   );
