@@ -31,6 +31,7 @@ test('guest account and its deletion', async ({ app, page }) => {
 test('sign-out and a refused token', async ({ app, page }) => {
   await app.launchSampleLearner('dayTen');
   await signInFromSettings(app, createEmail());
+  await expect(app.getText('You’re signed in.')).toBeHidden();
   await captureAccountSection(app, 'account-signed-in');
   await app.setOnline(false);
   await app.press('Delete account');
@@ -54,6 +55,9 @@ test('sign-out and a refused token', async ({ app, page }) => {
   await app.openTab('Home');
   await captureScreen(page, 'home-refused');
   await app.openTab('Settings');
+  await app.press('Sign out');
+  await captureScreen(page, 'account-sign-out-refused');
+  await pressInDialog(app, 'Stay signed in');
   await app.press('Continue as a guest');
   await captureScreen(page, 'account-new-guest');
   await pressInDialog(app, 'Cancel');

@@ -40,6 +40,10 @@ test('a study group', async ({ app, page }) => {
   await app.reopenAt('2099-01-01T09:00:00+09:00');
   await expect(app.getButton('Noryangjin Mornings Leave')).toBeVisible();
   await captureScreen(page, 'groups-expired');
+  await app.openTab('Settings');
+  await app.press('Delete account');
+  await expect(app.getText('Membership in 1 group')).toBeVisible();
+  await captureScreen(page, 'account-delete-member');
 });
 
 test('Groups without data', async ({ app, page }) => {

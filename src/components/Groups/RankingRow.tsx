@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SUBJECT_IDS } from '../../domain/catalog';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { RankedMember } from '../../services/groups';
 import { layout } from '../../theme/layout';
 import { createStyleHook, type Tone } from '../../theme/theme';
@@ -21,6 +22,7 @@ export function RankingRow({ member }: { member: Omit<RankedMember, 'memberId'> 
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatters();
+  const isCompact = useIsCompactLayout();
   const { rank, nickname, weeklyReviews, masteredPct, isSelf } = member;
   const name = nickname || t('groups.unnamedMember');
   const title = isSelf ? t('groups.ranking.self', { name }) : name;
@@ -38,7 +40,9 @@ export function RankingRow({ member }: { member: Omit<RankedMember, 'memberId'> 
           {rank}
         </AppText>
       </View>
-      <Avatar name={nickname} size={40} tone={isSelf ? 'inverse' : getAvatarTone(nickname)} />
+      {!isCompact && (
+        <Avatar name={nickname} size={40} tone={isSelf ? 'inverse' : getAvatarTone(nickname)} />
+      )}
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="footnote" color="textMuted">

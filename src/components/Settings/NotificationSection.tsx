@@ -11,6 +11,7 @@ import { useGoldenHours } from '../../hooks/queries/useGoldenHours';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { usePermission } from '../../hooks/queries/usePermission';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useSetting } from '../../hooks/useSetting';
 import { toggleReminders, type ReminderToggle } from '../../services/reminders';
 import { useIsPremium } from '../../store/learnerStore';
@@ -75,6 +76,7 @@ function GoldenHourSwitch(): ReactElement {
 export function NotificationSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
   const isPremium = useIsPremium();
   return (
     <SettingsSection title={t('settings.notifications.title')}>
@@ -88,7 +90,8 @@ export function NotificationSection(): ReactElement {
         <ListRow
           icon={Sun}
           title={t('settings.notifications.goldenHour')}
-          trailing={<PremiumBadge />}
+          value={isCompact ? t('settings.tiers.premium') : undefined}
+          trailing={isCompact ? null : <PremiumBadge />}
           onPress={() => navigation.navigate('Paywall', { reason: 'premiumFeature' })}
         />
       )}

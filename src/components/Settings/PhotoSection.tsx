@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { usePermission } from '../../hooks/queries/usePermission';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useSetting } from '../../hooks/useSetting';
 import { changeProfilePhoto, removeProfilePhoto } from '../../services/profilePhoto';
 import { Badge } from '../Badge';
@@ -15,6 +16,7 @@ import { SettingsSection } from './SettingsSection';
 
 export function PhotoSection(): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const hasPhoto = useSetting('photoFileName') !== null;
   const permission = usePermission('camera').data;
   const photoChange = useLocalMutation(changeProfilePhoto);
@@ -33,8 +35,11 @@ export function PhotoSection(): ReactElement {
         <ListRow
           icon={Camera}
           title={t('settings.photo.camera')}
+          value={isCameraDenied && isCompact ? t('settings.permissionNeeded') : undefined}
           trailing={
-            isCameraDenied ? <Badge tone="warning" label={t('settings.permissionNeeded')} /> : null
+            isCameraDenied && !isCompact ? (
+              <Badge tone="warning" label={t('settings.permissionNeeded')} />
+            ) : null
           }
           onPress={() => photoChange.mutate('camera')}
         />

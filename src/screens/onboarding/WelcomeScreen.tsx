@@ -12,6 +12,7 @@ import { InlineBanner } from '../../components/InlineBanner';
 import { ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { Wordmark } from '../../components/Wordmark';
 import { useLastResetReason } from '../../hooks/queries/useLastResetReason';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSetting } from '../../hooks/useSetting';
 import { layout } from '../../theme/layout';
 import { SIZES } from '../../theme/tokens';
@@ -19,6 +20,7 @@ import { SIZES } from '../../theme/tokens';
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const isTrialAvailable = useSetting('trialStartedAt') === null;
   const resetReason = useLastResetReason().data;
   return (
@@ -51,7 +53,7 @@ export function WelcomeScreen(): ReactElement {
             <Artwork name="welcome" width="100%" height="100%" />
           </View>
         </View>
-        <AppText role="heading" variant="headline">
+        <AppText role="heading" variant={isShortWindow ? 'titleLarge' : 'headline'}>
           {t('onboarding.welcome.title')}
         </AppText>
         <AppText color="textMuted">{t('onboarding.welcome.description')}</AppText>
