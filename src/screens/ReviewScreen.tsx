@@ -8,7 +8,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { useStore } from 'zustand';
 import { ErrorView } from '../components/ErrorView';
 import { LoadingPlaceholder, PlaceholderCard } from '../components/LoadingPlaceholder';
-import { CardSide } from '../components/Review/CardSide';
+import { Flashcard } from '../components/Review/Flashcard';
 import { ReviewFooter } from '../components/Review/ReviewFooter';
 import { ReviewSummaryView } from '../components/Review/ReviewSummaryView';
 import { SessionBar } from '../components/Review/SessionBar';
@@ -81,7 +81,7 @@ export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): React
       footer={attempt && <ReviewFooter review={review} attempt={attempt} isGraded={isGraded} />}
     >
       {attempt ? (
-        <CardSide key={`${attempt.id}:${attempt.isRevealed}`} review={review} attempt={attempt} />
+        <Flashcard review={review} attempt={attempt} />
       ) : (
         <ScreenScroll>
           {review.retryFailedStep ? (

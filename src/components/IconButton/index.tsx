@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { createStyleHook, useAppTheme } from '../../theme/theme';
@@ -16,7 +16,7 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButtonView({
   icon: Icon,
   label,
   onPress,
@@ -36,7 +36,7 @@ export function IconButton({
       <Icon size={22} color={colors[color]} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   button: { width: SIZES.touchTarget, height: SIZES.touchTarget, borderRadius: RADII.pill },

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { useAppTheme, type Tone } from '../../theme/theme';
@@ -11,7 +11,7 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTileView({
   icon: Icon,
   tone,
   size = 40,
@@ -29,4 +29,4 @@ export function IconTile({
       <Icon size={Math.max(16, size / 2)} color={foreground} />
     </View>
   );
-}
+});

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,12 +11,10 @@ import type { CardAttempt } from '../../store/reviewStore';
 import { useAppTheme } from '../../theme/theme';
 import type { TextVariant } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { Badge } from '../Badge';
 import { CardNote } from '../CardActions/CardNote';
 import { Divider } from '../Divider';
 import { InlineBanner } from '../InlineBanner';
 import { ListRow } from '../ListRow';
-import { Flashcard } from './Flashcard';
 
 function selectAnswerVariant(answer: string, isShortWindow: boolean): TextVariant {
   if (answer.length <= 40) {
@@ -26,12 +23,7 @@ function selectAnswerVariant(answer: string, isShortWindow: boolean): TextVarian
   return answer.length <= 110 && !isShortWindow ? 'title' : 'heading';
 }
 
-interface CardBackProps {
-  attempt: CardAttempt;
-  onCardChange: () => void;
-}
-
-export function CardBack({ attempt, onCardChange }: CardBackProps): ReactElement {
+export function CardBack({ attempt }: { attempt: CardAttempt }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
@@ -39,20 +31,7 @@ export function CardBack({ attempt, onCardChange }: CardBackProps): ReactElement
   const { card, note, hintsUsed, response } = attempt;
   const { theoryId } = card;
   return (
-    <Flashcard
-      card={card}
-      onCardChange={onCardChange}
-      status={
-        hintsUsed > 0 &&
-        !isShortWindow && (
-          <Badge
-            tone="accentSubtle"
-            icon={Lightbulb}
-            label={t('review.hintsUsed', { count: hintsUsed })}
-          />
-        )
-      }
-    >
+    <>
       <AppText color="textMuted" maxFontSizeMultiplier={1.3}>
         {card.prompt}
       </AppText>
@@ -96,7 +75,7 @@ export function CardBack({ attempt, onCardChange }: CardBackProps): ReactElement
           onPress={() => navigation.navigate('Theory', { theoryId, source: 'review' })}
         />
       )}
-    </Flashcard>
+    </>
   );
 }
 

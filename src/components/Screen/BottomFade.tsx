@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { createStyleHook, useAppTheme } from '../../theme/theme';
@@ -6,7 +6,7 @@ import { createStyleHook, useAppTheme } from '../../theme/theme';
 export const FADE_HEIGHT = 16;
 
 /** The backdrop of a bottom bar: scrolling content fades out just above its parent. */
-export function BottomFade(): ReactElement {
+export const BottomFade = memo(function BottomFadeView(): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const gradientId = useId();
@@ -24,7 +24,7 @@ export function BottomFade(): ReactElement {
       <View style={styles.solid} />
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   backdrop: {

@@ -1,9 +1,9 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useAppTheme } from '../../theme/theme';
 
-export function ScreenBackground(): ReactElement {
+export const ScreenBackground = memo(function ScreenBackgroundView(): ReactElement {
   const { colors } = useAppTheme();
   const gradientId = useId();
   return (
@@ -20,4 +20,4 @@ export function ScreenBackground(): ReactElement {
       </Svg>
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { useAppTheme, type Tone } from '../../theme/theme';
@@ -13,7 +13,12 @@ interface StatusIconProps {
 }
 
 /** An icon on a solid disc. */
-export function StatusIcon({ icon: Icon, tone, size = 24, label }: StatusIconProps): ReactElement {
+export const StatusIcon = memo(function StatusIconView({
+  icon: Icon,
+  tone,
+  size = 24,
+  label,
+}: StatusIconProps): ReactElement {
   const { colors, tones } = useAppTheme();
   const backgroundColor = tones[tone].foreground;
   return (
@@ -29,4 +34,4 @@ export function StatusIcon({ icon: Icon, tone, size = 24, label }: StatusIconPro
       <Icon size={size * 0.6} strokeWidth={3} color={colors.surface} />
     </View>
   );
-}
+});

@@ -1,10 +1,14 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SubjectId } from '../../domain/catalog';
 import { SUBJECT_ICONS } from '../../theme/subjectIcons';
 import { Badge } from '../Badge';
 
-export function SubjectBadge({ subjectId }: { subjectId: SubjectId }): ReactElement {
+export const SubjectBadge = memo(function SubjectBadgeView({
+  subjectId,
+}: {
+  subjectId: SubjectId;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Badge
@@ -13,4 +17,4 @@ export function SubjectBadge({ subjectId }: { subjectId: SubjectId }): ReactElem
       icon={SUBJECT_ICONS[subjectId]}
     />
   );
-}
+});
