@@ -26,7 +26,9 @@ export function emulateFontScale(fontScale: number): void {
 
   const scaledFontSizes = new WeakMap<Element, string>();
   const scaleTextElements = (): void => {
-    for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
+    for (const element of document.querySelectorAll<HTMLElement>(
+      '[style*="font-size"]:not(svg *)',
+    )) {
       const { style } = element;
       if (scaledFontSizes.get(element) !== style.fontSize) {
         const scale = Math.min(fontScale, getMaxFontScale(element));

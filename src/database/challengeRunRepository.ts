@@ -5,8 +5,6 @@ import type { SqlStatement } from '../types/database';
 import type { Database } from './database';
 import { buildInserts } from './sql';
 
-export type { ChallengeScore };
-
 /** Copies the `challengeRun` records among `records` into a table that SQL can filter. */
 export function buildChallengeRunProjection(records: SyncRecord[]): SqlStatement[] {
   const rows = records.flatMap(({ kind, key, value }) =>

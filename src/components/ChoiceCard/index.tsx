@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { layout } from '../../theme/layout';
 import { createStyleHook } from '../../theme/theme';
-import { RADII } from '../../theme/tokens';
+import { RADII, type TextVariant } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { SelectionMark } from '../SelectionMark';
 import { Touchable } from '../Touchable';
@@ -11,19 +11,24 @@ import { Touchable } from '../Touchable';
 interface ChoiceCardProps {
   role: 'checkbox' | 'radio';
   label: string;
+  labelVariant?: TextVariant;
   /** Shown above the label, opposite the selection mark. */
   leading: ReactNode;
   isSelected: boolean;
   onPress: () => void;
+  /** Shown below the label. */
+  children?: ReactNode;
 }
 
 /** A cell of `layout.grid`. */
 export function ChoiceCard({
   role,
   label,
+  labelVariant = 'label',
   leading,
   isSelected,
   onPress,
+  children,
 }: ChoiceCardProps): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
@@ -42,7 +47,8 @@ export function ChoiceCard({
         {leading}
         <SelectionMark isSelected={isSelected} />
       </View>
-      <AppText variant="label">{label}</AppText>
+      <AppText variant={labelVariant}>{label}</AppText>
+      {children}
     </Touchable>
   );
 }

@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { calculateMonthlyPrice } from '../../domain/pricing';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatPrice } from '../../i18n/billingDescriptions';
 import { layout } from '../../theme/layout';
-import { createStyleHook } from '../../theme/theme';
-import { RADII } from '../../theme/tokens';
 import type { Product } from '../../types/billing';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
-import { SelectionMark } from '../SelectionMark';
-import { Touchable } from '../Touchable';
+import { ChoiceCard } from '../ChoiceCard';
 
 interface ProductCardProps {
   product: Product;
@@ -27,31 +23,24 @@ export function ProductCard({
   isSelected,
   onPress,
 }: ProductCardProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const language = useLanguage();
-  const isCompact = useIsCompactLayout();
   const { names, currency, durationDays, priceMinorUnits } = product;
   const monthlyPrice = calculateMonthlyPrice(product);
   return (
-    <Touchable
+    <ChoiceCard
       role="radio"
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[
-        isCompact ? styles.fullWidth : layout.gridCell,
-        styles.card,
-        isSelected && styles.selected,
-      ]}
-    >
-      <View style={layout.row}>
+      leading={
         <AppText variant="label" style={layout.fill}>
           {names[language]}
         </AppText>
-        <SelectionMark isSelected={isSelected} />
-      </View>
-      <AppText variant="title">{formatPrice(priceMinorUnits, currency, language)}</AppText>
-      <AppText variant="footnote" color="textMuted">
+      }
+      label={formatPrice(priceMinorUnits, currency, language)}
+      labelVariant="title"
+      isSelected={isSelected}
+      onPress={onPress}
+    >
+      <AppText variant="footnote" color="textMuted" style={styles.detail}>
         {monthlyPrice === null
           ? t('paywall.duration', { count: durationDays })
           : t('paywall.monthlyPrice', { price: formatPrice(monthlyPrice, currency, language) })}
@@ -61,20 +50,11 @@ export function ProductCard({
           <Badge tone="accent" label={t('paywall.saving', { percent: savingPercent })} />
         </View>
       )}
-    </Touchable>
+    </ChoiceCard>
   );
 }
 
-const useStyles = createStyleHook(({ colors, elevation }) => ({
-  card: {
-    ...elevation.card,
-    marginTop: 14,
-    padding: 14,
-    backgroundColor: colors.surface,
-    borderRadius: RADII.card,
-    borderWidth: 2,
-  },
-  selected: { borderColor: colors.actionPrimary },
-  fullWidth: { width: '100%' },
-  saving: { position: 'absolute', top: -15, left: 10 },
-}));
+const styles = StyleSheet.create({
+  detail: { marginTop: -8 },
+  saving: { position: 'absolute', top: -18, left: 10 },
+});

@@ -1,7 +1,7 @@
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { calculateSavingPercent } from '../../domain/pricing';
 import type { ServerQuery } from '../../hooks/queries/useServerQuery';
 import { layout } from '../../theme/layout';
@@ -42,7 +42,7 @@ export function ProductPicker({
     return <InlineBanner icon={Store} message={t('paywall.noProducts')} />;
   }
   return (
-    <View role="radiogroup" style={layout.grid}>
+    <View role="radiogroup" style={[layout.grid, styles.products]}>
       {products.map(product => (
         <ProductCard
           key={product.id}
@@ -55,3 +55,6 @@ export function ProductPicker({
     </View>
   );
 }
+
+// Leaves room for the saving badge above a card.
+const styles = StyleSheet.create({ products: { marginTop: 14 } });
