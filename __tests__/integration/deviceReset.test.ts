@@ -125,6 +125,14 @@ describe('account deletion', () => {
     });
   });
 
+  test('removes the files that were shared', async () => {
+    await phone.shareGateway.shareCsv('notes', 'mnemonic');
+
+    await deleteAccount(phone);
+
+    expect(phone.shareGateway.sharedItems).toEqual([]);
+  });
+
   test('keeps the data without a confirmation, and clears it on the retry', async () => {
     interceptRoute(phone, 'delete /account', sendRequest => sendRequest().then(throwTimeout));
     await expect(deleteAccount(phone)).rejects.toMatchObject({ code: 'unreachable' });

@@ -21,5 +21,8 @@ export function createFakeShareGateway(): FakeShareGateway {
     shareText: content => recordItem({ type: 'text', baseName: null, content }),
     shareCsv: (baseName, content) => recordItem({ type: 'csv', baseName, content }),
     sharePdf: (baseName, content) => recordItem({ type: 'pdf', baseName, content }),
+    async deleteSharedFiles() {
+      sharedItems.splice(0);
+    },
   };
 }

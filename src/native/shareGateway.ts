@@ -3,6 +3,8 @@ import Share from 'react-native-share';
 import type { ShareGateway } from '../types/shareGateway';
 import { convertPathToUri, deleteFileIfExists, fileSystem } from './files';
 
+// The cache is the only private directory that the library's Android FileProvider exposes.
+const SHARE_DIRECTORY = `${fileSystem.dirs.CacheDir}/exports`;
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 const BYTE_ORDER_MARK = '\uFEFF';
 const BYTE_ORDER_MARK_BASE64 = '77u/';
@@ -12,8 +14,10 @@ async function shareFile(
   mimeType: string,
   createFile: (path: string) => Promise<unknown>,
 ): Promise<void> {
-  // The cache is the only private directory that the library's Android FileProvider exposes.
-  const path = `${fileSystem.dirs.CacheDir}/${fileName}`;
+  const path = `${SHARE_DIRECTORY}/${fileName}`;
+  if (!(await fileSystem.exists(SHARE_DIRECTORY))) {
+    await fileSystem.mkdir(SHARE_DIRECTORY);
+  }
   await deleteFileIfExists(path);
   await createFile(path);
   await Share.open({ url: convertPathToUri(path), type: mimeType, failOnCancel: false });
@@ -48,4 +52,5 @@ export const shareGateway: ShareGateway = {
     shareFile(`${baseName}.csv`, 'text/csv', path => writeTextFile(path, content)),
   sharePdf: (baseName, html) =>
     shareFile(`${baseName}.pdf`, 'application/pdf', path => writePdfFile(path, html)),
+  deleteSharedFiles: () => deleteFileIfExists(SHARE_DIRECTORY),
 };

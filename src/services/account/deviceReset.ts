@@ -20,6 +20,7 @@ async function releaseNativeResources(services: Services): Promise<void> {
   const operations = [
     services.secureStorage.removeItem(CREDENTIALS_KEY),
     services.pushGateway.cancel(),
+    services.shareGateway.deleteSharedFiles(),
     ...(photoFileName === null ? [] : [services.photoGateway.deletePhoto(photoFileName)]),
   ];
   await Promise.all(
