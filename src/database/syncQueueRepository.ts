@@ -15,7 +15,9 @@ import { LOG_COLUMNS, parseLogRow } from './reviewLogRepository';
 import { buildListStatements, selectAllRows, type SqlRow, type SyncStatus } from './sql';
 
 const UPLOAD_BATCH_SIZE = 500;
-const PENDING_BATCH_CLAUSE = `WHERE sync_status = 'pending' LIMIT ${UPLOAD_BATCH_SIZE}`;
+// A record can be 16 KB, and a batch must upload within the request timeout on a slow network.
+const RECORD_BATCH_SIZE = 50;
+const PENDING_CLAUSE = "WHERE sync_status = 'pending'";
 const QUEUE_TABLES = ['review_logs', 'records', 'card_states'];
 
 /** The rows of one table that wait for upload. */
@@ -42,7 +44,9 @@ function defineQueue<Item>(queueTable: QueueTable<Item>): SyncQueue<Item> {
   return {
     getId,
     listPendingBatch: database =>
-      selectItems(database, [{ sql: `${selectClause} ${PENDING_BATCH_CLAUSE}` }]),
+      selectItems(database, [
+        { sql: `${selectClause} ${PENDING_CLAUSE} LIMIT ${UPLOAD_BATCH_SIZE}` },
+      ]),
     listStoredVersions: (database, items) =>
       selectItems(
         database,
@@ -77,7 +81,7 @@ export const recordQueue: SyncQueue<SyncRecord> = {
   getId: getRecordId,
   async listPendingBatch(database) {
     const rows = await database.selectRows<RecordRow>(
-      `SELECT ${RECORD_COLUMNS} FROM records ${PENDING_BATCH_CLAUSE}`,
+      `SELECT ${RECORD_COLUMNS} FROM records ${PENDING_CLAUSE} LIMIT ${RECORD_BATCH_SIZE}`,
     );
     return rows.map(parseRecordRow);
   },
