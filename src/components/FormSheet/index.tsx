@@ -32,8 +32,8 @@ export function FormSheet({
       {isCloseRequested && (
         <InlineBanner
           tone="warning"
-          message={t('settings.form.discardQuestion')}
-          action={{ label: t('settings.form.discard'), onPress: onClose }}
+          message={t('common.discardQuestion')}
+          action={{ label: t('common.discard'), onPress: onClose }}
         />
       )}
       {children}
