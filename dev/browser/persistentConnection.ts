@@ -1,11 +1,13 @@
+import { debounce } from 'es-toolkit/function';
+import { sumBy } from 'es-toolkit/math';
 import { createStore, promisifyRequest, set, values } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { SqlStatement } from '../../src/types/database';
 import { createSqlJsConnection, type SqlJsConnection } from '../standIns/sqlConnection';
 
-const MAX_JOURNAL_LENGTH = 500;
-const MAX_JOURNAL_PARAMETER_COUNT = 25_000;
+const COMPACTION_DELAY_MS = 2000;
+const MAX_JOURNAL_PARAMETER_COUNT = 5000;
 
 // Key 0 holds a snapshot of the database. The keys from 1 hold the batches committed since, which
 // keeps the cost of a commit independent of the database's size.
@@ -45,25 +47,32 @@ export async function openPersistentConnection(): Promise<PersistentConnection> 
   for (const statements of journal) {
     await connection.executeBatch(statements);
   }
-  let journalLength = journal.length;
+  let journalLength = 0;
+  let journalParameterCount = 0;
   let isClosed = false;
 
-  function storeBatch(statements: SqlStatement[]): Promise<void> {
-    const parameterCount = statements.flatMap(statement => statement.parameters ?? []).length;
-    if (journalLength >= MAX_JOURNAL_LENGTH || parameterCount > MAX_JOURNAL_PARAMETER_COUNT) {
+  const scheduleCompaction = debounce(() => {
+    if (!isClosed && journalParameterCount > MAX_JOURNAL_PARAMETER_COUNT) {
       journalLength = 0;
-      return replaceStoredDatabase(database.export());
+      journalParameterCount = 0;
+      replaceStoredDatabase(database.export());
     }
+  }, COMPACTION_DELAY_MS);
+
+  function countBatch(statements: SqlStatement[]): void {
     journalLength += 1;
-    return set(journalLength, statements, store);
+    journalParameterCount += sumBy(statements, statement => statement.parameters?.length ?? 0);
+    scheduleCompaction();
   }
+  journal.forEach(countBatch);
 
   return {
     ...connection,
     async executeBatch(statements) {
       await connection.executeBatch(statements);
       if (!isClosed) {
-        await storeBatch(statements);
+        countBatch(statements);
+        await set(journalLength, statements, store);
       }
     },
     close() {

@@ -1,3 +1,4 @@
+import { zipObject } from 'es-toolkit/array';
 import type { Database } from 'sql.js';
 import type { SqlConnection, SqlStatement, SqlValue } from '../../src/types/database';
 
@@ -28,8 +29,10 @@ export function createSqlJsConnection(database: Database): SqlJsConnection {
     const preparedStatement = database.prepare(statement.sql, convertParameters(statement));
     try {
       const rows: Row[] = [];
+      let columnNames: string[] | undefined;
       while (preparedStatement.step()) {
-        rows.push(preparedStatement.getAsObject() as Row);
+        columnNames ??= preparedStatement.getColumnNames();
+        rows.push(zipObject(columnNames, preparedStatement.get()) as Row);
       }
       return rows;
     } finally {

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { debounce } from 'es-toolkit/function';
 import { useEffect } from 'react';
 import { refreshLearnerStore, useLearnerStore } from '../store/learnerStore';
 import { invalidateLocalQueries } from './queries/useLocalQuery';
@@ -18,11 +19,13 @@ export function useLocalDataRefresh(): void {
         console.warn('refreshLearnerStore failed; the next poll retries', error),
       );
     };
+    // Deferred, so that these reads do not queue ahead of the next card's after a grade.
+    const scheduleStoreRefresh = debounce(refreshStore, 0);
     const intervalId = setInterval(refreshStore, CLOCK_POLL_INTERVAL_MS);
     const unsubscribers = [
       services.settings.subscribe(refreshStore),
       services.lifecycle.subscribe(refreshStore),
-      services.database.subscribe(refreshStore),
+      services.database.subscribe(scheduleStoreRefresh),
       services.database.subscribe(() => invalidateLocalQueries(queryClient)),
       useLearnerStore.subscribe((state, previousState) => {
         if (state.today !== previousState.today || state.quota.tier !== previousState.quota.tier) {
@@ -32,6 +35,7 @@ export function useLocalDataRefresh(): void {
     ];
     return () => {
       clearInterval(intervalId);
+      scheduleStoreRefresh.cancel();
       unsubscribers.forEach(unsubscribe => unsubscribe());
     };
   }, [services, queryClient]);

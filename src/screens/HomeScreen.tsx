@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncBanner } from '../components/Account/SyncBanner';
 import { DoneHero } from '../components/Home/DoneHero';
@@ -30,8 +30,10 @@ export function HomeScreen(): ReactElement {
   const isOnline = useIsOnline();
   const summaryQuery = useHomeSummary();
   const startReview = useStartReview();
-  const startDailyReview = (): void =>
-    startReview({ mode: 'review', listCardIds: listDailyCardIds });
+  const startDailyReview = useCallback(
+    () => startReview({ mode: 'review', listCardIds: listDailyCardIds }),
+    [startReview],
+  );
 
   return (
     <ScreenContainer header={<HomeAppBar streakDays={summaryQuery.data?.streakDays} />}>

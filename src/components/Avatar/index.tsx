@@ -37,7 +37,7 @@ export function Avatar({ name, size, tone = 'inverse', photoUri }: AvatarProps):
     <View aria-hidden style={[layout.center, circle]}>
       <AppText
         weight="bold"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{ color: foreground, fontSize: size * 0.42, lineHeight: size * 0.6 }}
       >
         {getInitial(name)}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { useAppTheme, type Tone } from '../../theme/theme';
@@ -16,7 +16,7 @@ interface BadgeProps {
   accessibilityLabel?: string;
 }
 
-export function Badge({
+export const Badge = memo(function BadgeView({
   label,
   tone,
   icon: Icon,
@@ -41,7 +41,7 @@ export function Badge({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

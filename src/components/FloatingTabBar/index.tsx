@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -24,48 +24,67 @@ const TABS = {
   Settings: { icon: Settings, labelKey: 'common.tabs.settings' },
 } as const;
 
-export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+type TabName = keyof typeof TABS;
+
+interface TabButtonProps {
+  name: TabName;
+  isSelected: boolean;
+  onSelect: (name: TabName) => void;
+}
+
+const TabButton = memo(function TabButtonView({
+  name,
+  isSelected,
+  onSelect,
+}: TabButtonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { icon: Icon, labelKey } = TABS[name];
+  return (
+    <Touchable
+      role="tab"
+      aria-label={t(labelKey)}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={[layout.center, styles.tab]}
+    >
+      {isSelected ? (
+        <EntranceView style={[layout.center, styles.disc]}>
+          <Icon size={24} color={colors.iconOnAction} />
+        </EntranceView>
+      ) : (
+        <>
+          <Icon size={22} color={colors.textMuted} />
+          <AppText
+            variant="labelSmall"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+          >
+            {t(labelKey)}
+          </AppText>
+        </>
+      )}
+    </Touchable>
+  );
+});
+
+export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
   const paddingBottom = useBottomInset();
   return (
     <View style={[styles.container, { paddingBottom }]}>
       <BottomFade />
       <View role="tablist" style={styles.bar}>
-        {state.routes.map((route, index) => {
-          const { icon: Icon, labelKey } = TABS[route.name as keyof typeof TABS];
-          const title = t(labelKey);
-          const isSelected = index === state.index;
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-label={title}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name)}
-              style={[layout.center, styles.tab]}
-            >
-              {isSelected ? (
-                <EntranceView style={[layout.center, styles.disc]}>
-                  <Icon size={24} color={colors.iconOnAction} />
-                </EntranceView>
-              ) : (
-                <>
-                  <Icon size={22} color={colors.textMuted} />
-                  <AppText
-                    variant="labelSmall"
-                    color="textMuted"
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={1}
-                  >
-                    {title}
-                  </AppText>
-                </>
-              )}
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as TabName}
+            isSelected={index === state.index}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateAccuracy } from '../../domain/answerTotals';
 import { EXTRA_CARD_COUNT } from '../../domain/queue';
@@ -50,7 +50,11 @@ function describeNextStep(t: TFunction, { cardCounts, finalReview, quota }: Home
   };
 }
 
-export function DoneHero({ summary }: { summary: HomeSummary }): ReactElement {
+export const DoneHero = memo(function DoneHeroView({
+  summary,
+}: {
+  summary: HomeSummary;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatters();
   const startReview = useStartReview();
@@ -91,4 +95,4 @@ export function DoneHero({ summary }: { summary: HomeSummary }): ReactElement {
       )}
     </SurfaceCard>
   );
-}
+});

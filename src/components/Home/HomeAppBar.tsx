@@ -1,5 +1,5 @@
 import Flame from 'lucide-react-native/icons/flame';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { countDaysBetween } from '../../domain/calendar';
@@ -14,7 +14,11 @@ import { Wordmark } from '../Wordmark';
 const MIN_WORDMARK_WIDTH = 375;
 
 /** `streakDays` is undefined while Home loads. */
-export function HomeAppBar({ streakDays }: { streakDays: number | undefined }): ReactElement {
+export const HomeAppBar = memo(function HomeAppBarView({
+  streakDays,
+}: {
+  streakDays: number | undefined;
+}): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const today = useToday();
@@ -39,6 +43,6 @@ export function HomeAppBar({ streakDays }: { streakDays: number | undefined }): 
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ bar: { minHeight: SIZES.appBar, alignContent: 'center' } });

@@ -3,7 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import Target from 'lucide-react-native/icons/target';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isWeekend } from '../../domain/calendar';
 import { useStartReview } from '../../hooks/useStartReview';
@@ -79,7 +79,11 @@ function NextExamNotice(): ReactElement {
 }
 
 /** The rows that Home shows only on certain dates. */
-export function HomeNotices({ summary }: { summary: HomeSummary }): ReactElement | null {
+export const HomeNotices = memo(function HomeNoticesView({
+  summary,
+}: {
+  summary: HomeSummary;
+}): ReactElement | null {
   const today = useToday();
   const { cardCounts, finalReview, profile } = summary;
   const hasExamPassed = profile.examDate !== null && profile.examDate < today;
@@ -93,4 +97,4 @@ export function HomeNotices({ summary }: { summary: HomeSummary }): ReactElement
       {isWeekend(today) && <WeekendNotice weakCount={cardCounts.weakCount} />}
     </ListCard>
   );
-}
+});

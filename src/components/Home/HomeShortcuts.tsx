@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import Target from 'lucide-react-native/icons/target';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
@@ -17,7 +17,7 @@ const SHORTCUTS = [
   { routeName: 'WeakCards', icon: Target, labelKey: 'home.memory.weakCards' },
 ] as const;
 
-export function HomeShortcuts(): ReactElement {
+export const HomeShortcuts = memo(function HomeShortcutsView(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
@@ -37,7 +37,7 @@ export function HomeShortcuts(): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -10 },

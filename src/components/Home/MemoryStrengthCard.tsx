@@ -1,5 +1,5 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -10,7 +10,11 @@ import { ListCard } from '../ListCard';
 import { ProgressRing } from '../ProgressRing';
 import { HomeShortcuts } from './HomeShortcuts';
 
-export function MemoryStrengthCard({ memory }: { memory: MemorySummary }): ReactElement {
+export const MemoryStrengthCard = memo(function MemoryStrengthCardView({
+  memory,
+}: {
+  memory: MemorySummary;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatPercent } = useFormatters();
@@ -38,7 +42,7 @@ export function MemoryStrengthCard({ memory }: { memory: MemorySummary }): React
       <HomeShortcuts />
     </ListCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 14 },

@@ -1,5 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { countTargetCards, sumPlanCounts } from '../../domain/planProgress';
@@ -18,7 +18,10 @@ interface QueueHeroProps {
   onStartReview: () => void;
 }
 
-export function QueueHero({ summary, onStartReview }: QueueHeroProps): ReactElement {
+export const QueueHero = memo(function QueueHeroView({
+  summary,
+  onStartReview,
+}: QueueHeroProps): ReactElement {
   const { t } = useTranslation();
   const { dueCount, newCount, catchUpDayCount } = summary.queueSize;
   const count = countQueuedCards(summary.queueSize);
@@ -72,4 +75,4 @@ export function QueueHero({ summary, onStartReview }: QueueHeroProps): ReactElem
       />
     </SurfaceCard>
   );
-}
+});

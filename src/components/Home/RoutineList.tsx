@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FREE_CHALLENGES_PER_DAY } from '../../domain/quota';
 import { useOpenChallenge } from '../../hooks/useOpenChallenge';
@@ -44,7 +44,10 @@ interface RoutineListProps {
   onStartReview: () => void;
 }
 
-export function RoutineList({ summary, onStartReview }: RoutineListProps): ReactElement {
+export const RoutineList = memo(function RoutineListView({
+  summary,
+  onStartReview,
+}: RoutineListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openChallenge = useOpenChallenge();
@@ -92,4 +95,4 @@ export function RoutineList({ summary, onStartReview }: RoutineListProps): React
       </ListCard>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CARD_FILTERS, type CardFilter } from '../../domain/library';
@@ -10,7 +10,10 @@ interface FilterChipsProps {
   onChange: (filter: CardFilter) => void;
 }
 
-export function FilterChips({ selectedFilter, onChange }: FilterChipsProps): ReactElement {
+export const FilterChips = memo(function FilterChipsView({
+  selectedFilter,
+  onChange,
+}: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollView
@@ -33,7 +36,7 @@ export function FilterChips({ selectedFilter, onChange }: FilterChipsProps): Rea
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, marginHorizontal: -SPACING.screenPadding },

@@ -18,7 +18,7 @@ import { TheoryRow } from './TheoryRow';
 type SearchItem = TheoryProgress | LibraryCard;
 
 // Each keystroke replaces the rows, so few are kept mounted outside the viewport.
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
 
 /** A filter alone hides the answers, because its list precedes a review of the same cards. */
 function getCardSubtitle(
@@ -84,7 +84,8 @@ export function SearchResultList({
   return (
     <ScreenList<SearchItem>
       data={[...theories, ...cards]}
-      keyExtractor={item => `${'title' in item ? 'theory' : 'card'}/${item.id}`}
+      // The rows hold no state, so keying by index lets a keystroke reuse the mounted ones.
+      keyExtractor={(_, index) => String(index)}
       renderItem={renderItem}
       windowSize={WINDOW_SIZE}
       onEndReached={loadNextPage}

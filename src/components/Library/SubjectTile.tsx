@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateMasteryRatio, type SubjectProgress } from '../../domain/library';
@@ -13,7 +13,11 @@ import { ProgressBar } from '../ProgressBar';
 import { SurfaceCard } from '../SurfaceCard';
 import { Touchable } from '../Touchable';
 
-export function SubjectTile({ subject }: { subject: SubjectProgress }): ReactElement {
+export const SubjectTile = memo(function SubjectTileView({
+  subject,
+}: {
+  subject: SubjectProgress;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
@@ -47,7 +51,7 @@ export function SubjectTile({ subject }: { subject: SubjectProgress }): ReactEle
       </SurfaceCard>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: 0 },

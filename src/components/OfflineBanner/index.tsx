@@ -1,10 +1,14 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InlineBanner } from '../InlineBanner';
 
 /** `message` says what being offline means on this screen. */
-export function OfflineBanner({ message }: { message: string }): ReactElement {
+export const OfflineBanner = memo(function OfflineBannerView({
+  message,
+}: {
+  message: string;
+}): ReactElement {
   const { t } = useTranslation();
   return <InlineBanner icon={WifiOff} title={t('common.offline')} message={message} />;
-}
+});

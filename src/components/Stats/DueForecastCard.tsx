@@ -1,12 +1,14 @@
 import { sumBy } from 'es-toolkit/math';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Statistics } from '../../services/statistics';
 import { LabeledBarChart } from '../Charts/LabeledBarChart';
 import { StatsCard } from './StatsCard';
 
-export function DueForecastCard({ dueForecast }: Pick<Statistics, 'dueForecast'>): ReactElement {
+export const DueForecastCard = memo(function DueForecastCardView({
+  dueForecast,
+}: Pick<Statistics, 'dueForecast'>): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const totalCount = sumBy(dueForecast, day => day.cardCount);
@@ -25,4 +27,4 @@ export function DueForecastCard({ dueForecast }: Pick<Statistics, 'dueForecast'>
       />
     </StatsCard>
   );
-}
+});

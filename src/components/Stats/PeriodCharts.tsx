@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateAccuracy } from '../../domain/answerTotals';
@@ -37,7 +37,11 @@ function ChangeText({ change, formatMagnitude, baselinePeriod }: ChangeTextProps
   );
 }
 
-export function PeriodCharts({ statistics }: { statistics: Statistics }): ReactElement {
+export const PeriodCharts = memo(function PeriodChartsView({
+  statistics,
+}: {
+  statistics: Statistics;
+}): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { period, buckets, totals, baselinePeriod, baselineTotals } = statistics;
@@ -94,7 +98,7 @@ export function PeriodCharts({ statistics }: { statistics: Statistics }): ReactE
       </StatsCard>
     </>
   );
-}
+});
 
 // The chart's own space for its tooltip already separates it from the title.
 const styles = StyleSheet.create({ chart: { marginTop: -SPACING.stackGap } });

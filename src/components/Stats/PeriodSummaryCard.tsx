@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { LocalDate } from '../../domain/calendar';
@@ -28,7 +28,9 @@ function formatPeriod(
   }
 }
 
-export function PeriodSummaryCard(selection: PeriodSelectionProps): ReactElement {
+export const PeriodSummaryCard = memo(function PeriodSummaryCardView(
+  selection: PeriodSelectionProps,
+): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const today = useToday();
@@ -40,7 +42,7 @@ export function PeriodSummaryCard(selection: PeriodSelectionProps): ReactElement
       <MetricRow isOnInverse metrics={[reviews, accuracy, studyTime]} />
     </SurfaceCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 4, paddingBottom: 16, borderRadius: RADII.card },

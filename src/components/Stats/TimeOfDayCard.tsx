@@ -1,5 +1,5 @@
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { GoldenHour } from '../../domain/timeOfDay';
@@ -46,7 +46,11 @@ function GoldenHourList({ goldenHours }: { goldenHours: GoldenHour[] }): ReactEl
   );
 }
 
-export function TimeOfDayCard({ statistics }: { statistics: Statistics }): ReactElement {
+export const TimeOfDayCard = memo(function TimeOfDayCardView({
+  statistics,
+}: {
+  statistics: Statistics;
+}): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -78,7 +82,7 @@ export function TimeOfDayCard({ statistics }: { statistics: Statistics }): React
       {!isPremium && <UnlockButton isSmall />}
     </SurfaceCard>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   separated: { marginTop: 4 },

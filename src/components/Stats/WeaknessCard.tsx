@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -50,7 +50,11 @@ function WeaknessRow({ subjectId, weakness }: SubjectWeakness): ReactElement {
   );
 }
 
-export function WeaknessCard({ weaknesses }: { weaknesses: SubjectWeakness[] }): ReactElement {
+export const WeaknessCard = memo(function WeaknessCardView({
+  weaknesses,
+}: {
+  weaknesses: SubjectWeakness[];
+}): ReactElement {
   const { t } = useTranslation();
   const [rowLimit, setRowLimit] = useState(COLLAPSED_ROW_COUNT);
   return (
@@ -78,7 +82,7 @@ export function WeaknessCard({ weaknesses }: { weaknesses: SubjectWeakness[] }):
       )}
     </StatsCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 46 },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -20,6 +20,7 @@ import { useStatistics } from '../../hooks/queries/useStatistics';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStartReview } from '../../hooks/useStartReview';
 import { listDailyCardIds } from '../../services/reviewQueue';
+import type { Statistics } from '../../services/statistics';
 
 function EmptyStatsView(): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +37,21 @@ function EmptyStatsView(): ReactElement {
         onPress: () => startReview({ mode: 'review', listCardIds: listDailyCardIds }),
       }}
     />
+  );
+}
+
+/** These cards start below the fold, so they render after the charts have been shown. */
+function LowerCards(props: { statistics: Statistics }): ReactElement | null {
+  const statistics = useDeferredValue<Statistics | null>(props.statistics, null);
+  return (
+    statistics && (
+      <>
+        {' '}
+        <WeaknessCard weaknesses={statistics.weaknesses} />
+        <TimeOfDayCard statistics={statistics} />
+        <DueForecastCard dueForecast={statistics.dueForecast} />
+      </>
+    )
   );
 }
 
@@ -85,9 +101,7 @@ export function StatsScreen(): ReactElement {
                   onOffsetChange={setOffset}
                 />
                 <PeriodCharts statistics={statistics} />
-                <WeaknessCard weaknesses={statistics.weaknesses} />
-                <TimeOfDayCard statistics={statistics} />
-                <DueForecastCard dueForecast={statistics.dueForecast} />
+                <LowerCards statistics={statistics} />
               </>
             )
           }
