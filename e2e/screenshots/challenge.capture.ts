@@ -9,11 +9,9 @@ import {
   startChallenge,
 } from '../support/challenge';
 import { expect, test } from '../support/fixtures';
+import { failStatements } from '../support/libraryDriver';
+import { captureLoadingAndError } from './captureLoadingAndError';
 import { captureScreen } from './captureScreen';
-
-function failStatements(page, sqlFragment) {
-  return page.evaluate(value => window.preview.sqlConnection.failStatements(value), sqlFragment);
-}
 
 /** A language change re-enters the foreground, which pauses the run, so each pause is resumed. */
 async function captureRunningScreen(page, name) {
@@ -28,19 +26,6 @@ async function captureRunningScreen(page, name) {
   });
   await captureScreen(page, name);
   await observer.evaluate(resumeObserver => resumeObserver.disconnect());
-}
-
-/** Captures the screen that `openScreen` opens while its query is delayed, and after it fails. */
-async function captureLoadingAndError(page, name, sqlFragment, openScreen) {
-  await page.evaluate(value => window.preview.sqlConnection.pauseStatements(value), sqlFragment);
-  await openScreen();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await captureScreen(page, `${name}-loading`);
-  await failStatements(page, sqlFragment);
-  await page.evaluate(() => window.preview.sqlConnection.resumeStatements());
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await captureScreen(page, `${name}-error`);
-  await failStatements(page, null);
 }
 
 test('multiple-choice challenge', async ({ app, page }) => {
@@ -95,7 +80,7 @@ test('comparison and blank challenges', async ({ app, page }) => {
   await captureScreen(page, 'challenge-result-no-answers');
   await app.press('Play again');
   await expect(app.getText('Question 1')).toBeVisible();
-  await failStatements(page, 'INTO card_states');
+  await failStatements(app, 'INTO card_states');
   await answerQuestion(app, 'wrong');
   await captureRunningScreen(page, 'challenge-save-failed');
 });
@@ -126,7 +111,7 @@ for (const mode of ['mcq', 'compare', 'blank']) {
 test('challenge states', async ({ app, page }) => {
   await app.launchOnboarded();
   await app.press('Lunch challenge');
-  await captureLoadingAndError(page, 'challenge', "type != 'flash'", () =>
+  await captureLoadingAndError(app, 'challenge', "type != 'flash'", () =>
     app.press('Start 60 seconds'),
   );
   await page.evaluate(() =>
@@ -148,7 +133,7 @@ test('weak cards', async ({ app, page }) => {
 
 test('weak-card states', async ({ app, page }) => {
   await app.launchOnboarded();
-  await captureLoadingAndError(page, 'weak-cards', 'ORDER BY miss_count', () =>
+  await captureLoadingAndError(app, 'weak-cards', 'ORDER BY miss_count', () =>
     app.press(/^Weak cards/),
   );
   await app.press('Try again');

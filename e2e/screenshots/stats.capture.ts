@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { openCardDetail, openReport, reviewOpenCard } from '../support/stats';
+import { captureLoadingAndError } from './captureLoadingAndError';
 import { captureScreen } from './captureScreen';
 
 function scrollToHeading(page, name) {
@@ -7,22 +8,6 @@ function scrollToHeading(page, name) {
     heading.style.scrollMarginTop = '24px';
     heading.scrollIntoView();
   });
-}
-
-async function captureLoadingAndError(app, name, sqlFragment, openScreen) {
-  const { page } = app;
-  await page.evaluate(sql => window.preview.sqlConnection.pauseStatements(sql), sqlFragment);
-  await openScreen(app);
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await captureScreen(page, `${name}-loading`);
-  await page.evaluate(sql => {
-    window.preview.sqlConnection.failStatements(sql);
-    window.preview.sqlConnection.resumeStatements();
-  }, sqlFragment);
-  await expect(app.getButton('Try again')).toBeVisible();
-  await captureScreen(page, `${name}-error`);
-  await page.evaluate(() => window.preview.sqlConnection.failStatements(null));
-  await app.press('Try again');
 }
 
 test('Stats and the report after six months', async ({ app, page }) => {
@@ -64,8 +49,10 @@ test('Stats and the report on the free tier', async ({ app, page }) => {
 test('Stats and the report without answers', async ({ app, page }) => {
   await app.launchSampleLearner('new', { isPremium: true, isOnline: false });
   await captureLoadingAndError(app, 'stats', 'min(local_date)', () => app.openTab('Stats'));
+  await app.press('Try again');
   await captureScreen(page, 'stats-empty');
   await captureLoadingAndError(app, 'report', 'misses.card_id', openReport);
+  await app.press('Try again');
   await captureScreen(page, 'report-empty');
 });
 
@@ -77,6 +64,7 @@ test('card detail', async ({ app, page }) => {
     'FROM review_logs WHERE card_id',
     openCardDetail,
   );
+  await app.press('Try again');
   await captureScreen(page, 'card-detail-new');
   await reviewOpenCard(app, ['2027-10-04', '2027-10-05', '2027-10-11']);
   await app.reopenAt('2027-10-17T08:00:00+09:00');
