@@ -7,7 +7,7 @@ export function createEmail() {
 }
 
 /** Sends a request to the server with the token in the keychain of `app`. */
-export async function requestAsDevice(app: AppDriver, method: string, path: string, data?: object) {
+async function requestAsDevice(app: AppDriver, method: string, path: string, data?: object) {
   const credentials = await app.page.waitForFunction(() => localStorage['keychain.credentials']);
   const { token } = JSON.parse(await credentials.jsonValue());
   return app.page.request.fetch(`${process.env.VITE_API_URL}${path}`, {

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { SqlConnection, SqlStatement } from '../types/database';
 import type { Unsubscribe } from '../types/device';
 
-export interface Transaction {
+interface Transaction {
   /** Queues `statements` for the commit. Reads inside the transaction do not see them. */
   addStatements(statements: SqlStatement[]): void;
 }

@@ -7,7 +7,7 @@ import type { SqlRow } from './sql';
 
 const LOG_PAGE_SIZE = 1000;
 
-export type CardLabel = Pick<Card, 'id' | 'subjectId' | 'prompt' | 'answer'>;
+type CardLabel = Pick<Card, 'id' | 'subjectId' | 'prompt' | 'answer'>;
 
 export interface ExportCounts {
   cards: number;

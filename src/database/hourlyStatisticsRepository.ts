@@ -7,11 +7,11 @@ import type { WeekdayHourCounts } from '../domain/timeOfDay';
 import type { SqlStatement } from '../types/database';
 import type { Database } from './database';
 
-export const TOTALS_COLUMNS = `total(review_count) AS reviewCount,
+const TOTALS_COLUMNS = `total(review_count) AS reviewCount,
   total(answer_count) AS answerCount, total(correct_count) AS correctCount,
   total(ms_taken) AS msTaken`;
 
-export interface SubjectTotals extends AnswerTotals {
+interface SubjectTotals extends AnswerTotals {
   subjectId: SubjectId;
 }
 

@@ -3,7 +3,7 @@ import type { Database } from './database';
 import { buildInserts } from './sql';
 
 /** A JSON value that stays on this device and can be written in the same transaction as its data. */
-export interface MetadataEntry<Value> {
+interface MetadataEntry<Value> {
   getValue(database: Database): Promise<Value | null>;
   buildUpdate(value: Value | null): SqlStatement[];
 }

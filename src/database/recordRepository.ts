@@ -6,7 +6,7 @@ import type { Database } from './database';
 import { buildOwnCardProjection } from './ownCardProjection';
 import { buildInserts, buildListStatements, selectAllRows, type SyncStatus } from './sql';
 
-export type RecordReference = Pick<SyncRecord, 'kind' | 'key'>;
+type RecordReference = Pick<SyncRecord, 'kind' | 'key'>;
 
 export interface RecordRow extends RecordReference {
   value: string | null;

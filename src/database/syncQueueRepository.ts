@@ -96,7 +96,7 @@ export const recordQueue: SyncQueue<SyncRecord> = {
 };
 
 /** Queues every row for upload again. */
-export function buildQueueRefill(): SqlStatement[] {
+export function buildSyncStatusReset(): SqlStatement[] {
   return QUEUE_TABLES.map(table => ({
     sql: `UPDATE ${table} SET sync_status = 'pending' WHERE sync_status <> 'pending'`,
   }));

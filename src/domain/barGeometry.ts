@@ -8,7 +8,7 @@ const VALUE_LABEL_HEIGHT = 18;
 
 export const AXIS_LABEL_HEIGHT = 22;
 
-export interface BarBounds {
+interface BarBounds {
   centerX: number;
   columnWidth: number;
   top: number;
@@ -20,7 +20,7 @@ export interface LabeledValue {
   value: number;
 }
 
-export interface LabeledBar extends LabeledValue {
+interface LabeledBar extends LabeledValue {
   path: string;
   centerX: number;
   /** The text baselines of `value` and `label`. */

@@ -20,14 +20,14 @@ export type CardType = 'flash' | 'mcq' | 'blank' | 'compare';
 export const BLANK_MARKER = '____';
 
 /** Holds at least one language. */
-export type Translations<Text> = Partial<Record<Language, Text>>;
+type Translations<Text> = Partial<Record<Language, Text>>;
 
 export interface KeyPoint {
   term: string;
   detail: string;
 }
 
-export interface TheoryText {
+interface TheoryText {
   title: string;
   summary: string;
   keyPoints: KeyPoint[];

@@ -1,4 +1,4 @@
-export interface Countdown {
+interface Countdown {
   /** The time that remained at the latest pause or resume. */
   remainingMs: number;
   /** Null while paused. */

@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 import type { LocalDate } from './calendar';
 import { SUBJECT_IDS, type SubjectId, type TheoryOutline } from './catalog';
 
-export interface TheoryCandidate extends TheoryOutline {
+interface TheoryCandidate extends TheoryOutline {
   lastReadOn: LocalDate | null;
 }
 

@@ -19,7 +19,7 @@ export interface CurvePoint {
   retention: number;
 }
 
-export interface PlottedReview {
+interface PlottedReview {
   dayOffset: number;
   grade: Grade;
   schedule: GradedSchedule;

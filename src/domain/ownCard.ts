@@ -7,7 +7,7 @@ export type CardSides = Pick<OwnCard, CardSide>;
 /** A cleaned UTF-16 code unit is at most 3 bytes of JSON, so a card stays under a record's 16 KB. */
 export const MAX_SIDE_LENGTH = 2000;
 
-export type SideProblem = 'empty' | 'tooLong' | 'unreadable';
+type SideProblem = 'empty' | 'tooLong' | 'unreadable';
 
 const CONTROL_CHARACTERS = /(?!\n)\p{Cc}/gu;
 const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;

@@ -26,7 +26,7 @@ export interface BucketTotals extends AnswerTotals {
   hour: number | null;
 }
 
-export interface TotalsChange {
+interface TotalsChange {
   reviewCount: number;
   accuracyPoints: number;
 }

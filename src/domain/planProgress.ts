@@ -6,7 +6,7 @@ import type { CardCounts } from './queue';
 /** The server's limit for a day before the final review. */
 const MAX_CARDS_PER_DAY = 150;
 
-export type PlanReason =
+type PlanReason =
   | 'weakest'
   | 'weak'
   | 'backlog'
@@ -36,7 +36,7 @@ export interface SubjectCardCounts extends CardCounts {
 }
 
 /** `dueCount` and `newCount` are the cards that are left. */
-export interface PlanCounts {
+interface PlanCounts {
   doneCount: number;
   dueCount: number;
   newCount: number;

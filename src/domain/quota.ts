@@ -2,7 +2,7 @@ import { MS_PER_DAY, MS_PER_HOUR } from './calendar';
 
 export const FREE_CARDS_PER_DAY = 30;
 export const FREE_CHALLENGES_PER_DAY = 5;
-export const TRIAL_DURATION_MS = 72 * MS_PER_HOUR;
+const TRIAL_DURATION_MS = 72 * MS_PER_HOUR;
 
 const OFFLINE_ENTITLEMENT_MS = 7 * MS_PER_DAY;
 
@@ -14,7 +14,7 @@ export interface CachedEntitlement {
   refreshedAt: string;
 }
 
-export interface DailyUsage {
+interface DailyUsage {
   cardsUsed: number;
   challengesUsed: number;
 }

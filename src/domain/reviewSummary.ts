@@ -14,7 +14,7 @@ export interface DueGroup {
   cardCount: number;
 }
 
-export interface ReviewSummary {
+interface ReviewSummary {
   /** Indexed by grade. */
   gradeCounts: number[];
   dueGroups: DueGroup[];

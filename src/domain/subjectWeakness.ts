@@ -4,7 +4,7 @@ import type { SubjectId } from './catalog';
 export const WEAKNESS_WINDOW_DAYS = 30;
 export const MIN_WEAKNESS_ANSWER_COUNT = 10;
 
-export interface SubjectAnswerCounts {
+interface SubjectAnswerCounts {
   subjectId: SubjectId;
   answerCount: number;
   correctCount: number;

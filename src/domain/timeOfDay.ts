@@ -4,19 +4,19 @@ import { calculateAccuracy, type AnswerTotals } from './answerTotals';
 
 export const HOURS_PER_DAY = 24;
 export const DAYS_PER_WEEK = 7;
-export const MIN_GOLDEN_HOUR_ANSWER_COUNT = 15;
+const MIN_GOLDEN_HOUR_ANSWER_COUNT = 15;
 
 const GOLDEN_HOUR_COUNT = 2;
 
 /** `endHour` is exclusive. The night continues past midnight. */
-export const DAY_PARTS = [
+const DAY_PARTS = [
   { name: 'morning', startHour: 5, endHour: 11 },
   { name: 'midday', startHour: 11, endHour: 17 },
   { name: 'evening', startHour: 17, endHour: 22 },
   { name: 'night', startHour: 22, endHour: 5 },
 ] as const;
 
-export type DayPart = (typeof DAY_PARTS)[number];
+type DayPart = (typeof DAY_PARTS)[number];
 
 type AnswerCounts = Pick<AnswerTotals, 'answerCount' | 'correctCount'>;
 

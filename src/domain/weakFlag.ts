@@ -6,7 +6,7 @@ const CHALLENGE_WINDOW_SIZE = 3;
 const WEAK_CHALLENGE_MISS_COUNT = 2;
 const CLEARING_PASS_COUNT = 2;
 
-export interface WeakFlagState {
+interface WeakFlagState {
   isWeak: boolean;
   /** Consecutive self-grades of `knewIt` or better since the flag was last set. */
   consecutivePassCount: number;

@@ -4,10 +4,7 @@ import { recordChallengeAnswer, saveChallengeScore, type StartedChallenge } from
 import type { Services } from './services';
 
 /** Takes all `answers` of the run so far, and stores those not yet stored and the score. */
-export type ChallengeWriter = (
-  challenge: StartedChallenge,
-  answers: ChallengeAnswer[],
-) => Promise<void>;
+type ChallengeWriter = (challenge: StartedChallenge, answers: ChallengeAnswer[]) => Promise<void>;
 
 /** Creates the writer of one run. Each call also retries the answers of a failed earlier call. */
 export function createChallengeWriter(services: Services): ChallengeWriter {

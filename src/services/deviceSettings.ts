@@ -8,7 +8,7 @@ import type { KeyValueStorage } from '../types/device';
 
 const STORAGE_KEY = 'deviceSettings';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+type ThemePreference = 'system' | 'light' | 'dark';
 
 /** Small values that belong to this device and are never synced. */
 export interface DeviceSettings {

@@ -12,7 +12,7 @@ import { getLocalTime } from './localTime';
 import type { Services } from './services';
 
 /** `id` is chosen when the card is shown, so that a repeated submission is stored once. */
-export type Answer = Pick<
+type Answer = Pick<
   ReviewLog,
   'id' | 'cardId' | 'grade' | 'mode' | 'correct' | 'hintsUsed' | 'msTaken'
 >;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface SnackbarMessage {
+interface SnackbarMessage {
   text: string;
   kind: 'success' | 'error';
 }

@@ -1,6 +1,6 @@
 import type { ColorPair } from './colors';
 
-export interface HeatmapLevel {
+interface HeatmapLevel {
   minPercent: number;
   light: ColorPair;
   dark: ColorPair;

@@ -18,7 +18,7 @@ import {
 
 const MAX_FINAL_REVIEW_DAYS = 14;
 const FINAL_REVIEW_DIVISOR = 5;
-const SPARE_DAY_COUNT = 7;
+const DEADLINE_MARGIN_DAYS = 7;
 // The plan is recalculated every night, and later days would only be estimates.
 const MAX_LISTED_DAYS = 28;
 // High enough that only the daily limits bound the new cards.
@@ -60,7 +60,7 @@ function createTimeline(input: PlannerInput): Timeline {
   return {
     daysUntilExam,
     daysUntilFinalReview,
-    daysUntilDeadline: Math.max(0, daysUntilFinalReview - SPARE_DAY_COUNT),
+    daysUntilDeadline: Math.max(0, daysUntilFinalReview - DEADLINE_MARGIN_DAYS),
     listedDayCount: Math.min(MAX_LISTED_DAYS, daysUntilExam),
   };
 }

@@ -39,9 +39,10 @@ describe('coverage', () => {
   });
 
   test('a theory has at least 8, 6 or 4 cards, by priority', () => {
-    const hasEnoughCards = theory => theory.cards.length >= { 1: 8, 2: 6, 3: 4 }[theory.priority];
+    const hasMinimumCardCount = theory =>
+      theory.cards.length >= { 1: 8, 2: 6, 3: 4 }[theory.priority];
 
-    expect(findViolations(theories, hasEnoughCards)).toEqual([]);
+    expect(findViolations(theories, hasMinimumCardCount)).toEqual([]);
   });
 
   test.each(CARD_TYPES)('every theory has a %s card', type => {

@@ -8,7 +8,7 @@ import { RADII, SIZES } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
-export type ButtonVariant =
+type ButtonVariant =
   'primary' | 'accent' | 'outline' | 'outlineInverse' | 'muted' | 'text' | 'destructive';
 
 // Beyond this scale, pinned buttons leave a small phone almost no height for content.

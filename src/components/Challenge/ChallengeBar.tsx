@@ -37,8 +37,8 @@ export function ChallengeBar({
         <View
           accessible
           role="img"
-          aria-label={t('challenge.run.tally', { correctCount, wrongCount })}
-          style={styles.tally}
+          aria-label={t('challenge.run.answerCounts', { correctCount, wrongCount })}
+          style={styles.answerCounts}
         >
           <Check size={16} strokeWidth={2.5} color={colors.success} />
           <AppText variant="label" weight="bold" maxFontSizeMultiplier={1.2} style={styles.spaced}>
@@ -56,7 +56,7 @@ export function ChallengeBar({
 
 const useStyles = createStyleHook(({ colors }) => ({
   bar: { flexDirection: 'row', paddingVertical: 6 },
-  tally: {
+  answerCounts: {
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-end',

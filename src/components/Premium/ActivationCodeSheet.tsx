@@ -11,9 +11,9 @@ import { ErrorMessage } from '../ErrorMessage';
 import { FormSheet } from '../FormSheet';
 import { TextField } from '../TextField';
 
-function ShopLink({ purchaseUrl }: { purchaseUrl: string }): ReactElement {
+function PurchaseLink({ purchaseUrl }: { purchaseUrl: string }): ReactElement {
   const { t } = useTranslation();
-  const shopVisit = useAccountMutation(({ operatingSystem }) =>
+  const openUrlMutation = useAccountMutation(({ operatingSystem }) =>
     operatingSystem.openUrl(purchaseUrl),
   );
   return (
@@ -25,9 +25,9 @@ function ShopLink({ purchaseUrl }: { purchaseUrl: string }): ReactElement {
         variant="outline"
         icon={ExternalLink}
         label={t('paywall.code.get')}
-        onPress={shopVisit.mutate}
+        onPress={openUrlMutation.mutate}
       />
-      {shopVisit.isError && (
+      {openUrlMutation.isError && (
         <ErrorMessage message={t('paywall.code.shopFailed', { url: purchaseUrl })} />
       )}
       <Divider />
@@ -70,7 +70,7 @@ export function ActivationCodeSheet({
 
   return (
     <FormSheet title={t('paywall.code.title')} isDirty={code !== ''} onClose={cancelPurchase}>
-      {purchaseUrl !== null && <ShopLink purchaseUrl={purchaseUrl} />}
+      {purchaseUrl !== null && <PurchaseLink purchaseUrl={purchaseUrl} />}
       <TextField
         label={t('paywall.code.label')}
         placeholder="XXXX-XXXX-XXXX-XXXX"

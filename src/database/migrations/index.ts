@@ -2,7 +2,7 @@ import type { SqlConnection } from '../../types/database';
 import { INITIAL_SCHEMA } from './001-initialSchema';
 
 /** Append only: the schema version of a database is the number of migrations applied to it. */
-export const MIGRATIONS: string[][] = [INITIAL_SCHEMA];
+const MIGRATIONS: string[][] = [INITIAL_SCHEMA];
 
 /** Applies each pending migration together with its version number, in one transaction. */
 export async function migrateDatabase(

@@ -22,7 +22,7 @@ import { useServices } from '../../hooks/useServices';
 import { trackEvent } from '../../services/analytics';
 import { layout } from '../../theme/layout';
 
-export type PaywallReason = 'cardQuota' | 'challengeQuota' | 'premiumFeature' | 'extension';
+type PaywallReason = 'cardQuota' | 'challengeQuota' | 'premiumFeature' | 'extension';
 
 function PaywallHeadline({ reason }: { reason: PaywallReason }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import type { components } from './schema.generated';
  * arrived, so the request may or may not have been executed. `session_changed`: the response was
  * discarded, because the device signed in or out while it was in flight.
  */
-export type ApiErrorCode = components['schemas']['ErrorCode'] | 'unreachable' | 'session_changed';
+type ApiErrorCode = components['schemas']['ErrorCode'] | 'unreachable' | 'session_changed';
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

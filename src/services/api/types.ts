@@ -2,9 +2,9 @@ import type { components, paths } from './schema.generated';
 
 export type ApiSchemas = components['schemas'];
 
-export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
+type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-export type ApiPath<Method extends HttpMethod> = {
+type ApiPath<Method extends HttpMethod> = {
   [Path in keyof paths]: paths[Path][Method] extends { responses: unknown } ? Path : never;
 }[keyof paths];
 

@@ -8,7 +8,7 @@ import { getProfile } from '../profile';
 import type { Services } from '../services';
 import { getPeriodStatistics, type PeriodStatistics } from '../statistics';
 
-export interface SubjectAccuracy {
+interface SubjectAccuracy {
   subjectId: SubjectId;
   /** From 0 to 1. */
   accuracy: number;

@@ -1,5 +1,5 @@
 import { defineMetadataEntry } from '../../database/metadataRepository';
-import { buildQueueRefill } from '../../database/syncQueueRepository';
+import { buildSyncStatusReset } from '../../database/syncQueueRepository';
 import type { SqlStatement } from '../../types/database';
 
 export interface RestoreProgress {
@@ -16,7 +16,7 @@ export const restoreProgressEntry = defineMetadataEntry<RestoreProgress>('restor
 /** Makes the next run upload and download everything. Both directions are idempotent. */
 export function buildSyncReset(): SqlStatement[] {
   return [
-    ...buildQueueRefill(),
+    ...buildSyncStatusReset(),
     ...[syncEpochEntry, logCursorEntry, recordCursorEntry, restoreProgressEntry].flatMap(entry =>
       entry.buildUpdate(null),
     ),

@@ -55,10 +55,10 @@ export function planImport(
     const id = isIdGenerated ? resolveCardId(cells, cardIdByPrompt) : cells.id;
     const stored = storedByKey.get(getItemKey({ type: cells.type, id }));
     // A column that the file lacks keeps its stored value, while an empty cell clears it.
-    const keptEntries = Object.entries(stored?.fields ?? {}).filter(
+    const retainedEntries = Object.entries(stored?.fields ?? {}).filter(
       ([name]) => !columnNames.includes(name),
     );
-    const fields: ItemFields = { ...cells, ...Object.fromEntries(keptEntries), id };
+    const fields: ItemFields = { ...cells, ...Object.fromEntries(retainedEntries), id };
     if (fields.type === 'theory' && id) theories.set(id, fields);
     return { location, fields, stored, isIdGenerated };
   });
