@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
@@ -13,6 +13,9 @@ import { AppNavigation } from './src/navigation/AppNavigation';
 import { FailureScreen } from './src/screens/FailureScreen';
 import { StartupScreen } from './src/screens/StartupScreen';
 import type { PlatformServices } from './src/types/platformServices';
+
+// The default timer would show a frame of stale data before each fresh result.
+notifyManager.setScheduler(queueMicrotask);
 
 interface AppProps {
   services: PlatformServices;

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncBanner } from '../components/Account/SyncBanner';
 import { DoneHero } from '../components/Home/DoneHero';
@@ -14,8 +14,7 @@ import { ScreenContainer, ScreenScroll } from '../components/Screen';
 import { countQueuedCards } from '../domain/queue';
 import { useHomeSummary } from '../hooks/queries/useHomeSummary';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useStartReview } from '../hooks/useStartReview';
-import { listDailyCardIds } from '../services/reviewQueue';
+import { useStartDailyReview } from '../hooks/useStartDailyReview';
 
 const PLACEHOLDER = (
   <>
@@ -29,11 +28,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const summaryQuery = useHomeSummary();
-  const startReview = useStartReview();
-  const startDailyReview = useCallback(
-    () => startReview({ mode: 'review', listCardIds: listDailyCardIds }),
-    [startReview],
-  );
+  const startDailyReview = useStartDailyReview();
 
   return (
     <ScreenContainer header={<HomeAppBar streakDays={summaryQuery.data?.streakDays} />}>

@@ -28,7 +28,7 @@ export function CardBack({ attempt }: { attempt: CardAttempt }): ReactElement {
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const isShortWindow = useIsShortWindow();
-  const { card, note, hintsUsed, response } = attempt;
+  const { card, note, response } = attempt;
   const { theoryId } = card;
   return (
     <>

@@ -4,6 +4,7 @@ import {
   useQuery,
   type QueryClient,
   type QueryKey,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Language } from '../../domain/catalog';
@@ -19,6 +20,19 @@ export async function invalidateLocalQueries(queryClient: QueryClient): Promise<
   await queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY] });
 }
 
+export function createLocalQueryOptions<Data>(
+  queryKey: QueryKey,
+  loadData: () => Promise<Data>,
+): UseQueryOptions<Data> {
+  return {
+    queryKey: [LOCAL_QUERY_KEY, ...queryKey],
+    queryFn: loadData,
+    networkMode: 'always',
+    staleTime: Infinity,
+    retry: false,
+  };
+}
+
 /**
  * Reads from SQLite, and reads again after each commit and date change. A screen that is not
  * focused defers that until it is, so a grade does not pay for the screens beneath the review.
@@ -31,12 +45,8 @@ export function useLocalQuery<Data>(
   const services = useServices();
   const language = useLanguage();
   return useQuery({
-    queryKey: [LOCAL_QUERY_KEY, language, ...queryKey],
-    queryFn: () => loadData(services, language),
+    ...createLocalQueryOptions([language, ...queryKey], () => loadData(services, language)),
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
-    networkMode: 'always',
-    staleTime: Infinity,
-    retry: false,
   });
 }
