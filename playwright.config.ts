@@ -6,12 +6,13 @@ export default defineConfig({
   outputDir: 'build/playwright',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: '75%',
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, Chromium's emulation of one is slower than its software rasterizer.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'Asia/Seoul',

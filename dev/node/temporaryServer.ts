@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-export interface TemporaryServer {
+interface TemporaryServer {
   url: string;
   stop(): Promise<void>;
 }

@@ -23,7 +23,7 @@ const DAY_COUNT = 200;
 const CARD_COUNT = 1952;
 const RECALL_RATE = 0.85;
 
-export interface ExamReadiness {
+interface ExamReadiness {
   /** The share of studied cards that were graded in the last 14 days. */
   recentlySeenShare: number;
   meanStrength: number;

@@ -33,7 +33,7 @@ export interface StandIns extends PlatformServices {
   wakeLock: FakeWakeLock;
 }
 
-export interface StandInOptions {
+interface StandInOptions {
   apiBaseUrl: string;
   catalogSeed: CatalogSeed;
   clock: AdjustableClock;

@@ -14,7 +14,7 @@ import type { SqlStatement } from '../types/database';
 import type { Database } from './database';
 import { DUE_CONDITION } from './queueRepository';
 import { buildSearchCondition } from './searchText';
-import type { SqlRow } from './sql';
+import { createPlaceholders, type SqlRow } from './sql';
 
 function buildRecordCondition(kind: 'bookmark' | 'note'): string {
   return `id IN (SELECT key FROM records WHERE kind = '${kind}' AND value IS NOT NULL)`;
@@ -41,8 +41,11 @@ const MASTERY_COLUMNS = `count(*) AS cardCount,
 
 /** Its placeholders are unnumbered, so it must follow the statement's numbered ones. */
 function buildScopeCondition(scope: CardScope): Required<SqlStatement> {
-  const { subjectId, theoryId, filter = 'all', searchTerms = [] } = scope;
+  const { cardIds, subjectId, theoryId, filter = 'all', searchTerms = [] } = scope;
   const conditions: SqlStatement[] = [{ sql: FILTER_CONDITIONS[filter] }];
+  if (cardIds) {
+    conditions.push({ sql: `id IN ${createPlaceholders(cardIds.length)}`, parameters: cardIds });
+  }
   if (subjectId) {
     conditions.push({ sql: 'subject_id = ?', parameters: [subjectId] });
   }

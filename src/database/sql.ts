@@ -17,7 +17,7 @@ export type SqlRow<Entity> = {
 
 type InsertRow = Record<string, SqlValue | boolean>;
 
-function createPlaceholders(count: number): string {
+export function createPlaceholders(count: number): string {
   return `(${Array(count).fill('?').join(', ')})`;
 }
 

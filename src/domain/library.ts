@@ -18,6 +18,7 @@ const PRACTICE_CARD_LIMIT = 20;
 
 /** Selects the cards that meet every given condition. */
 export interface CardScope {
+  cardIds?: string[];
   subjectId?: SubjectId;
   theoryId?: string;
   filter?: CardFilter;

@@ -1,13 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { listDailyCardIds } from '../services/reviewQueue';
 import { createLocalQueryOptions } from './queries/useLocalQuery';
+import { usePrefetch } from './queries/usePrefetch';
 import { useServices } from './useServices';
 import { useStartReview } from './useStartReview';
-
-// Lets the screen's own query finish first.
-const PREFETCH_DELAY_MS = 200;
 
 /** Returns a function that starts today's review, whose queue is built ahead of the tap. */
 export function useStartDailyReview(): () => void {
@@ -18,13 +15,7 @@ export function useStartDailyReview(): () => void {
     () => createLocalQueryOptions(['dailyCardIds'], () => listDailyCardIds(services)),
     [services],
   );
-
-  useFocusEffect(
-    useCallback(() => {
-      const timeoutId = setTimeout(() => queryClient.prefetchQuery(queueQuery), PREFETCH_DELAY_MS);
-      return () => clearTimeout(timeoutId);
-    }, [queryClient, queueQuery]),
-  );
+  usePrefetch(queueQuery);
 
   return useCallback(() => {
     const prefetch = queryClient.getQueryState<string[]>(queueQuery.queryKey);

@@ -25,6 +25,8 @@ import { getToday } from './localTime';
 import { getProfile } from './profile';
 import type { Services } from './services';
 
+const MAX_COUNTED_ID_COUNT = 500;
+
 export interface LibrarySummary extends Mastery {
   subjects: SubjectProgress[];
 }
@@ -92,12 +94,11 @@ export async function getCardPage(
   language: Language,
 ): Promise<CardPage> {
   const today = getToday(clock);
-  const counts = await getScopeCounts(database, scope, today);
-  const cards =
-    counts.cardCount === 0
-      ? []
-      : await listLibraryCards(database, scope, { today, language, limit });
-  return { ...counts, cards };
+  const cards = await listLibraryCards(database, scope, { today, language, limit });
+  // A short page holds every match, so counting by its ids saves a second scan of all texts.
+  const isShortPage = cards.length < Math.min(limit, MAX_COUNTED_ID_COUNT);
+  const countedScope = isShortPage ? { cardIds: cards.map(card => card.id) } : scope;
+  return { ...(await getScopeCounts(database, countedScope, today)), cards };
 }
 
 /** Lists due cards, then new cards in learning order, then the least recently graded cards. */

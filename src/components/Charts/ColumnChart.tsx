@@ -23,7 +23,7 @@ export interface ChartColumn {
   description: string;
 }
 
-export interface ColumnPlot {
+interface ColumnPlot {
   /** One for each column that has a value. */
   marks: (Position & { isSelected: boolean })[];
   columnWidth: number;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { CardScope, LibraryCard } from '../../domain/library';
@@ -19,6 +19,7 @@ type SearchItem = TheoryProgress | LibraryCard;
 
 // Each keystroke replaces the rows, so few are kept mounted outside the viewport.
 const WINDOW_SIZE = 3;
+const VISIBLE_ROW_COUNT = 8;
 
 /** A filter alone hides the answers, because its list precedes a review of the same cards. */
 function getCardSubtitle(
@@ -31,7 +32,12 @@ function getCardSubtitle(
   return filter === 'own' || searchTerms.length > 0 ? card.answer : null;
 }
 
-function SearchRow({ item, scope }: { item: SearchItem; scope: CardScope }): ReactElement {
+interface SearchRowProps {
+  item: SearchItem;
+  scope: CardScope;
+}
+
+function SearchRow({ item, scope }: SearchRowProps): ReactElement {
   const navigation = useNavigation();
   return 'title' in item ? (
     <TheoryRow
@@ -44,6 +50,11 @@ function SearchRow({ item, scope }: { item: SearchItem; scope: CardScope }): Rea
 }
 
 const MemoizedSearchRow = memo(SearchRow);
+
+/** A row below the fold updates after the visible ones. */
+function DeferredSearchRow({ item, scope }: SearchRowProps): ReactElement {
+  return <MemoizedSearchRow item={useDeferredValue(item)} scope={useDeferredValue(scope)} />;
+}
 
 interface SearchResultListProps {
   search: LibrarySearch;
@@ -64,6 +75,7 @@ export function SearchResultList({
   const renderItem = ({ item, index }: { item: SearchItem; index: number }): ReactElement => {
     const isTheory = index < theories.length;
     const sectionIndex = isTheory ? index : index - theories.length;
+    const Row = index < VISIBLE_ROW_COUNT ? MemoizedSearchRow : DeferredSearchRow;
     const count = isTheory ? theories.length : cardCount;
     return (
       <>
@@ -75,7 +87,7 @@ export function SearchResultList({
           </View>
         )}
         <ListSegment index={sectionIndex} itemCount={count}>
-          <MemoizedSearchRow item={item} scope={scope} />
+          <Row item={item} scope={scope} />
         </ListSegment>
       </>
     );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FREE_CARDS_PER_DAY } from '../../domain/quota';
 import { summarizeReview } from '../../domain/reviewSummary';
+import { useHomeSummaryPrefetch } from '../../hooks/queries/useHomeSummary';
 import { useStreakDays } from '../../hooks/queries/useStreakDays';
 import { describeReviewEffort } from '../../i18n/descriptions';
 import { useQuota, useToday } from '../../store/learnerStore';
@@ -31,6 +32,7 @@ export function ReviewSummaryView({ review, onDone }: ReviewSummaryViewProps): R
   const navigation = useNavigation();
   const { remainingCardCount } = useQuota();
   const streakDays = useStreakDays().data;
+  useHomeSummaryPrefetch();
   const gradedCount = review.gradedAttempts.length;
   const { gradeCounts, dueGroups, missedCardIds, msTaken } = summarizeReview(
     review.gradedAttempts,

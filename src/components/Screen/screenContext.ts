@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-export interface ScreenContextValue {
+interface ScreenContextValue {
   /** The padding that keeps the end of the scrolling content clear of the bottom bars. */
   contentBottomPadding: number;
   isScrolled: boolean;
