@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { emulateFontScale, FONT_SCALE_KEY } from './browser/fontScale';
 import { createPreviewServices, type PreviewServices } from './browser/previewServices';
@@ -9,6 +10,9 @@ declare global {
     preview: PreviewServices;
   }
 }
+
+// A phone detaches inactive tabs by default, and a browser only when asked.
+enableScreens();
 
 const fontScale = Number(localStorage.getItem(FONT_SCALE_KEY) ?? 1);
 if (fontScale !== 1) {

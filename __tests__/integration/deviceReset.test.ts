@@ -96,6 +96,7 @@ describe('account deletion', () => {
     expect(await readStudyData(phone)).toEqual(NO_STUDY_DATA);
     expect(await countRows(phone, 'cards')).toBe(12);
     expect(await countRows(phone, 'card_texts')).toBe(24);
+    expect(await countRows(phone, 'card_search_texts')).toBe(12);
     expect(await catalogVersionEntry.getValue(phone.database)).toBe(1);
   });
 

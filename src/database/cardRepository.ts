@@ -28,7 +28,7 @@ interface CardRow extends Omit<Card, keyof CardDetails> {
   compareTheoryTitle: string;
 }
 
-/** Covers every language, so that a search reads one `card_texts` row for each card. */
+/** Covers every language, so that a search reads one short row for each card. */
 function buildCardSearchText({ translations }: StoredCard): string {
   const fields = Object.values(translations).flatMap(({ prompt, answer, blankAnswers = [] }) => [
     prompt,
@@ -50,23 +50,26 @@ export function buildCardUpserts(cards: StoredCard[]): SqlStatement[] {
     compare_theory_id: card.compareTheoryId ?? null,
     is_retired: card.isRetired ?? false,
   }));
-  const textRows = cards.flatMap(card => {
-    const searchText = buildCardSearchText(card);
-    return LANGUAGES.map(language => {
+  const textRows = cards.flatMap(card =>
+    LANGUAGES.map(language => {
       const { prompt, answer, ...details } = selectTranslation(card.translations, language);
       return {
         card_id: card.id,
         language,
         prompt,
         answer,
-        search_text: searchText,
         details: JSON.stringify(details),
       };
-    });
-  });
+    }),
+  );
+  const searchRows = cards.map(card => ({
+    card_id: card.id,
+    search_text: buildCardSearchText(card),
+  }));
   return [
     ...buildInserts('cards', 'REPLACE', cardRows),
     ...buildInserts('card_texts', 'REPLACE', textRows),
+    ...buildInserts('card_search_texts', 'REPLACE', searchRows),
   ];
 }
 

@@ -2,8 +2,15 @@ import type { SqlStatement } from '../types/database';
 import { catalogVersionEntry } from './catalogRepository';
 import type { Database } from './database';
 
+const CARD_TEXT_TABLES = ['card_texts', 'card_search_texts'];
 // Android keeps its locale in android_metadata.
-const RETAINED_TABLES = ['theories', 'theory_texts', 'cards', 'card_texts', 'android_metadata'];
+const RETAINED_TABLES = [
+  'theories',
+  'theory_texts',
+  'cards',
+  ...CARD_TEXT_TABLES,
+  'android_metadata',
+];
 
 /**
  * Empties every table but the catalog's, so that a table added later cannot be forgotten. Call it
@@ -17,9 +24,9 @@ export async function buildLearnerDataDeletion(database: Database): Promise<SqlS
     ...tables
       .filter(({ name }) => !RETAINED_TABLES.includes(name))
       .map(({ name }) => ({ sql: `DELETE FROM ${name}` })),
-    {
-      sql: 'DELETE FROM card_texts WHERE card_id IN (SELECT id FROM cards WHERE theory_id IS NULL)',
-    },
+    ...CARD_TEXT_TABLES.map(table => ({
+      sql: `DELETE FROM ${table} WHERE card_id IN (SELECT id FROM cards WHERE theory_id IS NULL)`,
+    })),
     { sql: 'DELETE FROM cards WHERE theory_id IS NULL' },
     ...catalogVersionEntry.buildUpdate(await catalogVersionEntry.getValue(database)),
   ];

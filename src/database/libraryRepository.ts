@@ -54,8 +54,8 @@ function buildScopeCondition(scope: CardScope): Required<SqlStatement> {
   }
   if (searchTerms.length > 0) {
     conditions.push({
-      sql: `EXISTS (SELECT 1 FROM card_texts
-        WHERE card_id = id AND language = 'en' AND ${buildSearchCondition(searchTerms)})`,
+      sql: `id IN (SELECT card_id FROM card_search_texts
+        WHERE ${buildSearchCondition(searchTerms)})`,
       parameters: searchTerms,
     });
   }

@@ -2,6 +2,8 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
 import { parseISO } from 'date-fns/parseISO';
+import { memoize } from 'es-toolkit/function';
+import { mapValues } from 'es-toolkit/object';
 import type { LocalDate } from '../domain/calendar';
 import type { Language } from '../domain/catalog';
 
@@ -56,8 +58,13 @@ export function selectDatePattern(dayCount: number): keyof typeof DATE_PATTERNS 
 
 function createFormatters(language: Language): Formatters {
   const numberFormat = new Intl.NumberFormat(language);
-  const formatDate: Formatters['formatDate'] = (date, pattern) =>
-    format(parseISO(date), DATE_PATTERNS[pattern][language], { locale: DATE_LOCALES[language] });
+  // A chart formats the same few dates on every render.
+  const dateFormatters = mapValues(DATE_PATTERNS, patterns =>
+    memoize((date: LocalDate) =>
+      format(parseISO(date), patterns[language], { locale: DATE_LOCALES[language] }),
+    ),
+  );
+  const formatDate: Formatters['formatDate'] = (date, pattern) => dateFormatters[pattern](date);
   const formatDateRange: Formatters['formatDateRange'] = (startDate, endDate) => {
     const endPattern = startDate.slice(0, 7) === endDate.slice(0, 7) ? 'day' : 'monthDay';
     return `${formatDate(startDate, 'monthDay')} – ${formatDate(endDate, endPattern)}`;

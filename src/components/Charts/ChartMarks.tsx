@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Circle, Line, Text } from 'react-native-svg';
 import { useAppTheme } from '../../theme/theme';
 import { FONT_FAMILIES, TYPOGRAPHY } from '../../theme/tokens';
@@ -17,7 +17,7 @@ interface ChartLabelProps extends Position {
 }
 
 /** `y` is the text's baseline. */
-export function ChartLabel({
+export const ChartLabel = memo(function ChartLabelView({
   x,
   y,
   text,
@@ -37,7 +37,7 @@ export function ChartLabel({
       {text}
     </Text>
   );
-}
+});
 
 interface GridLineProps {
   y: number;
@@ -46,7 +46,12 @@ interface GridLineProps {
   isThreshold?: boolean;
 }
 
-export function GridLine({ y, width, label, isThreshold = false }: GridLineProps): ReactElement {
+export const GridLine = memo(function GridLineView({
+  y,
+  width,
+  label,
+  isThreshold = false,
+}: GridLineProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <>
@@ -61,7 +66,7 @@ export function GridLine({ y, width, label, isThreshold = false }: GridLineProps
       <ChartLabel x={VALUE_AXIS_WIDTH - 7} y={y + 4} anchor="end" text={label} />
     </>
   );
-}
+});
 
 interface PointMarkerProps extends Position {
   radius: number;

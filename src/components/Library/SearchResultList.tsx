@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { CardScope, LibraryCard } from '../../domain/library';
@@ -20,6 +27,7 @@ type SearchItem = TheoryProgress | LibraryCard;
 // Each keystroke replaces the rows, so few are kept mounted outside the viewport.
 const WINDOW_SIZE = 3;
 const VISIBLE_ROW_COUNT = 8;
+const NO_RESULT = { theories: [], cards: [], cardCount: 0, scope: {} };
 
 /** A filter alone hides the answers, because its list precedes a review of the same cards. */
 function getCardSubtitle(
@@ -69,36 +77,43 @@ export function SearchResultList({
   emptyState,
 }: SearchResultListProps): ReactElement {
   const { t } = useTranslation();
-  const result = resultQuery.isSuccess ? resultQuery.data : null;
-  const { theories = [], cards = [], cardCount = 0, scope = {} } = result ?? {};
+  const { theories, cards, cardCount, scope } = resultQuery.isSuccess
+    ? resultQuery.data
+    : NO_RESULT;
+  // Stable while a new query loads, so that the keystroke itself renders no row.
+  const items = useMemo(() => [...theories, ...cards], [theories, cards]);
 
-  const renderItem = ({ item, index }: { item: SearchItem; index: number }): ReactElement => {
-    const isTheory = index < theories.length;
-    const sectionIndex = isTheory ? index : index - theories.length;
-    const Row = index < VISIBLE_ROW_COUNT ? MemoizedSearchRow : DeferredSearchRow;
-    const count = isTheory ? theories.length : cardCount;
-    return (
-      <>
-        {sectionIndex === 0 && (
-          <View style={[styles.sectionHeader, index > 0 && styles.secondSection]}>
-            <SectionHeader
-              title={t(isTheory ? 'library.theoryCount' : 'library.cardCount', { count })}
-            />
-          </View>
-        )}
-        <ListSegment index={sectionIndex} itemCount={count}>
-          <Row item={item} scope={scope} />
-        </ListSegment>
-      </>
-    );
-  };
+  const renderItem = useCallback(
+    ({ item, index }: { item: SearchItem; index: number }): ReactElement => {
+      const isTheory = index < theories.length;
+      const sectionIndex = isTheory ? index : index - theories.length;
+      const Row = index < VISIBLE_ROW_COUNT ? MemoizedSearchRow : DeferredSearchRow;
+      const count = isTheory ? theories.length : cardCount;
+      return (
+        <>
+          {sectionIndex === 0 && (
+            <View style={[styles.sectionHeader, index > 0 && styles.secondSection]}>
+              <SectionHeader
+                title={t(isTheory ? 'library.theoryCount' : 'library.cardCount', { count })}
+              />
+            </View>
+          )}
+          <ListSegment index={sectionIndex} itemCount={count}>
+            <Row item={item} scope={scope} />
+          </ListSegment>
+        </>
+      );
+    },
+    [theories.length, cardCount, scope, t],
+  );
 
   return (
     <ScreenList<SearchItem>
-      data={[...theories, ...cards]}
+      data={items}
       // The rows hold no state, so keying by index lets a keystroke reuse the mounted ones.
       keyExtractor={(_, index) => String(index)}
       renderItem={renderItem}
+      initialNumToRender={VISIBLE_ROW_COUNT}
       windowSize={WINDOW_SIZE}
       onEndReached={loadNextPage}
       onScrollBeginDrag={Keyboard.dismiss}

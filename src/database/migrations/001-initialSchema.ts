@@ -43,9 +43,13 @@ export const INITIAL_SCHEMA: string[] = [
     language TEXT NOT NULL,
     prompt TEXT NOT NULL,
     answer TEXT NOT NULL,
-    search_text TEXT NOT NULL,
     details TEXT NOT NULL,
     PRIMARY KEY (card_id, language)
+  )`,
+
+  `CREATE TABLE card_search_texts (
+    card_id TEXT PRIMARY KEY NOT NULL,
+    search_text TEXT NOT NULL
   )`,
 
   `CREATE TABLE review_logs (

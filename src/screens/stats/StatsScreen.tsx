@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import Play from 'lucide-react-native/icons/play';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -41,7 +41,9 @@ function EmptyStatsView(): ReactElement {
 }
 
 /** These cards start below the fold, so they render after the charts have been shown. */
-function LowerCards(props: { statistics: Statistics }): ReactElement | null {
+const LowerCards = memo(function LowerCardsView(props: {
+  statistics: Statistics;
+}): ReactElement | null {
   const statistics = useDeferredValue<Statistics | null>(props.statistics, null);
   return (
     statistics && (
@@ -53,7 +55,7 @@ function LowerCards(props: { statistics: Statistics }): ReactElement | null {
       </>
     )
   );
-}
+});
 
 export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
