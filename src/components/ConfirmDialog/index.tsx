@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { layout } from '../../theme/layout';
 import { createStyleHook } from '../../theme/theme';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -30,6 +31,7 @@ export function ConfirmDialog({
   children,
 }: PropsWithChildren<ConfirmDialogProps>): ReactElement {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const marginBottom = useBottomInset();
   return (
     <ModalOverlay justifyContent="center" onClose={onCancel}>
@@ -39,14 +41,16 @@ export function ConfirmDialog({
         style={[styles.dialog, { marginBottom }]}
         contentContainerStyle={styles.content}
       >
-        <View style={layout.center}>
-          <IconTile
-            isRound
-            icon={icon}
-            size={56}
-            tone={confirm.variant === 'destructive' ? 'danger' : 'accentSubtle'}
-          />
-        </View>
+        {!isShortWindow && (
+          <View style={layout.center}>
+            <IconTile
+              isRound
+              icon={icon}
+              size={56}
+              tone={confirm.variant === 'destructive' ? 'danger' : 'accentSubtle'}
+            />
+          </View>
+        )}
         <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>
