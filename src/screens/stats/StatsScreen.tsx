@@ -48,7 +48,6 @@ const LowerCards = memo(function LowerCardsView(props: {
   return (
     statistics && (
       <>
-        {' '}
         <WeaknessCard weaknesses={statistics.weaknesses} />
         <TimeOfDayCard statistics={statistics} />
         <DueForecastCard dueForecast={statistics.dueForecast} />
