@@ -57,6 +57,20 @@ describe('iOS project', () => {
     expect(findMatches(path, pattern).sort()).toEqual(Object.values(FONT_FAMILIES).sort());
   });
 
+  test('declares the scene delegate that the iOS 27 SDK requires', () => {
+    const pattern = /UISceneDelegateClassName<\/key>\s*<string>(\S+)</g;
+
+    expect(findMatches('ios/Chalkdeck/Info.plist', pattern)).toEqual([
+      '$(PRODUCT_MODULE_NAME).SceneDelegate',
+    ]);
+  });
+
+  test('compiles both delegates', () => {
+    expect(
+      findMatches('ios/Chalkdeck.xcodeproj/project.pbxproj', /(\S+) in Sources \*\/,/g),
+    ).toEqual(['AppDelegate.swift', 'SceneDelegate.swift']);
+  });
+
   test.each(['en', 'ko'])('has the name and every permission string in %s', language => {
     const usageKeys = findMatches('ios/Chalkdeck/Info.plist', /<key>(\w+UsageDescription)</g);
 
