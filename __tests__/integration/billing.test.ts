@@ -33,13 +33,20 @@ function enterCode(device, code) {
 }
 
 describe('a purchase', () => {
-  it('gives premium for a valid code, and is tracked', async () => {
+  it('gives premium for a valid code', async () => {
+    const device = await createDevice();
+
+    await enterCode(device, await device.billingScript.issueCode('yearly'));
+
+    expect(await getTier(device)).toBe('premium');
+  });
+
+  it('is tracked', async () => {
     const device = await createDevice();
     const routes = recordRoutes(device);
 
     await enterCode(device, await device.billingScript.issueCode('yearly'));
 
-    expect(await getTier(device)).toBe('premium');
     expect(routes).toContain('post /events');
   });
 
@@ -83,16 +90,25 @@ describe('the entitlement', () => {
     expect(device.settings.getState().entitlement).toBeNull();
   });
 
-  it('lapses after 7 days offline, and returns on reconnect', async () => {
-    const device = await createPremiumDevice();
-    device.network.setOnline(false);
-    startEntitlementScheduler(device);
-    device.clock.advanceTime(7 * MS_PER_DAY);
-    expect(await getTier(device)).toBe('trial');
+  describe('after 7 days offline', () => {
+    let device;
 
-    await waitForRefresh(device, () => device.network.setOnline(true));
+    beforeEach(async () => {
+      device = await createPremiumDevice();
+      device.network.setOnline(false);
+      startEntitlementScheduler(device);
+      device.clock.advanceTime(7 * MS_PER_DAY);
+    });
 
-    expect(await getTier(device)).toBe('premium');
+    it('has lapsed', async () => {
+      expect(await getTier(device)).toBe('trial');
+    });
+
+    it('returns on reconnect', async () => {
+      await waitForRefresh(device, () => device.network.setOnline(true));
+
+      expect(await getTier(device)).toBe('premium');
+    });
   });
 
   it('is refreshed after a sign-in', async () => {

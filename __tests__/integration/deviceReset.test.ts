@@ -33,13 +33,23 @@ beforeEach(async () => {
 });
 
 describe('sign-out', () => {
-  test('uploads the queue, clears the device and revokes the token', async () => {
-    const sendRequest = createTransport(phone.httpClient, phone.session.getState().token);
-
+  test('uploads the queue', async () => {
     expect(await signOut(phone)).toBeNull();
 
     expect(await listServerLogs(tablet)).toHaveLength(1);
+  });
+
+  test('clears the device', async () => {
+    await signOut(phone);
+
     expect(await readStudyData(phone)).toEqual(NO_STUDY_DATA);
+  });
+
+  test('revokes the token', async () => {
+    const sendRequest = createTransport(phone.httpClient, phone.session.getState().token);
+
+    await signOut(phone);
+
     await expect(sendRequest('get', '/account')).rejects.toMatchObject({ code: 'unauthorized' });
   });
 
@@ -100,12 +110,34 @@ describe('account deletion', () => {
     expect(await catalogVersionEntry.getValue(phone.database)).toBe(1);
   });
 
-  test('removes the token, photo, entitlement and reminders, and keeps the trial start', async () => {
+  test('removes the token', async () => {
+    await deleteAccount(phone);
+
+    expect(await phone.secureStorage.getItem('credentials')).toBeNull();
+  });
+
+  test('removes the photo', async () => {
     const deletePhoto = jest.spyOn(phone.photoGateway, 'deletePhoto');
+    await phone.settings.updateSettings({ photoFileName: 'photo.jpg' });
+
+    await deleteAccount(phone);
+
+    expect(deletePhoto).toHaveBeenCalledWith('photo.jpg');
+    expect(phone.settings.getState().photoFileName).toBeNull();
+  });
+
+  test('cancels the reminders', async () => {
     const cancelNotifications = jest.spyOn(phone.pushGateway, 'cancel');
+    await phone.settings.updateSettings({ areRemindersEnabled: true });
+
+    await deleteAccount(phone);
+
+    expect(cancelNotifications).toHaveBeenCalledTimes(1);
+    expect(phone.settings.getState().areRemindersEnabled).toBe(false);
+  });
+
+  test('removes the entitlement', async () => {
     await phone.settings.updateSettings({
-      photoFileName: 'photo.jpg',
-      areRemindersEnabled: true,
       entitlement: {
         expiresAt: '2028-01-01T00:00:00.000Z',
         refreshedAt: '2027-03-01T00:00:00.000Z',
@@ -114,14 +146,14 @@ describe('account deletion', () => {
 
     await deleteAccount(phone);
 
-    expect(await phone.secureStorage.getItem('credentials')).toBeNull();
-    expect(deletePhoto).toHaveBeenCalledWith('photo.jpg');
-    expect(cancelNotifications).toHaveBeenCalledTimes(1);
+    expect(phone.settings.getState().entitlement).toBeNull();
+  });
+
+  test('returns to onboarding without a new trial', async () => {
+    await deleteAccount(phone);
+
     expect(phone.settings.getState()).toMatchObject({
       isOnboarded: false,
-      photoFileName: null,
-      areRemindersEnabled: false,
-      entitlement: null,
       trialStartedAt: '2027-03-01T23:30:00.000Z',
     });
   });
@@ -134,15 +166,22 @@ describe('account deletion', () => {
     expect(phone.shareGateway.sharedItems).toEqual([]);
   });
 
-  test('keeps the data without a confirmation, and clears it on the retry', async () => {
-    interceptRoute(phone, 'delete /account', sendRequest => sendRequest().then(throwTimeout));
-    await expect(deleteAccount(phone)).rejects.toMatchObject({ code: 'unreachable' });
-    expect(await countRows(phone, 'review_logs')).toBe(1);
+  describe('whose response was lost', () => {
+    beforeEach(async () => {
+      interceptRoute(phone, 'delete /account', sendRequest => sendRequest().then(throwTimeout));
+      await expect(deleteAccount(phone)).rejects.toMatchObject({ code: 'unreachable' });
+    });
 
-    await deleteAccount(phone);
+    test('keeps the data', async () => {
+      expect(await countRows(phone, 'review_logs')).toBe(1);
+    });
 
-    expect(await readStudyData(phone)).toEqual(NO_STUDY_DATA);
-    expect(await getLastResetReason(phone)).toBe('deleted');
+    test('is completed by a retry', async () => {
+      await deleteAccount(phone);
+
+      expect(await readStudyData(phone)).toEqual(NO_STUDY_DATA);
+      expect(await getLastResetReason(phone)).toBe('deleted');
+    });
   });
 
   test('needs no network on a device that has never connected', async () => {
@@ -156,15 +195,26 @@ describe('account deletion', () => {
 });
 
 describe('edge case: deleted elsewhere', () => {
-  test('clears the other device, records why and sends nothing further', async () => {
-    await deleteAccount(tablet);
-    const routes = recordRoutes(phone);
+  describe('the next sync', () => {
+    let routes;
 
-    await expect(phone.sync.syncNow()).rejects.toMatchObject({ code: 'account_deleted' });
+    beforeEach(async () => {
+      await deleteAccount(tablet);
+      routes = recordRoutes(phone);
+      await expect(phone.sync.syncNow()).rejects.toMatchObject({ code: 'account_deleted' });
+    });
 
-    expect(routes).toEqual(['post /sync/logs']);
-    expect(await readStudyData(phone)).toEqual(NO_STUDY_DATA);
-    expect(await getLastResetReason(phone)).toBe('deletedElsewhere');
+    test('clears the device', async () => {
+      expect(await readStudyData(phone)).toEqual(NO_STUDY_DATA);
+    });
+
+    test('records the reason for the reset', async () => {
+      expect(await getLastResetReason(phone)).toBe('deletedElsewhere');
+    });
+
+    test('sends nothing after the refused request', () => {
+      expect(routes).toEqual(['post /sync/logs']);
+    });
   });
 
   test('creates no guest account when the Groups tab is the first to find out', async () => {

@@ -167,18 +167,31 @@ describe('an interrupted restore', () => {
   });
 });
 
-test('a run with nothing to exchange commits nothing', async () => {
-  const [device] = await createAccountDevices(1);
-  await gradeCard(device, 'piaget-flash', 'knewIt');
-  await device.sync.syncNow();
-  const commitListener = jest.fn();
-  device.database.subscribe(commitListener);
-  device.clock.setTime('2027-03-02T12:00:00Z');
+describe('a run with nothing to exchange', () => {
+  let device;
 
-  await device.sync.syncNow();
+  beforeEach(async () => {
+    [device] = await createAccountDevices(1);
+    await gradeCard(device, 'piaget-flash', 'knewIt');
+    await device.sync.syncNow();
+    device.clock.setTime('2027-03-02T12:00:00Z');
+  });
 
-  expect(commitListener).not.toHaveBeenCalled();
-  expect((await relaunchApp(device)).sync.getState().lastSyncedAt).toBe('2027-03-02T12:00:00.000Z');
+  test('commits nothing', async () => {
+    const commitListener = jest.fn();
+    device.database.subscribe(commitListener);
+
+    await device.sync.syncNow();
+
+    expect(commitListener).not.toHaveBeenCalled();
+  });
+
+  test('stores its time', async () => {
+    await device.sync.syncNow();
+
+    const { sync } = await relaunchApp(device);
+    expect(sync.getState().lastSyncedAt).toBe('2027-03-02T12:00:00.000Z');
+  });
 });
 
 test('simultaneous calls share one run', async () => {

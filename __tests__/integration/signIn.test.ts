@@ -73,17 +73,28 @@ describe('after the response to a guest upgrade was lost', () => {
   });
 });
 
-test('a wrong code is refused, and the right one still works', async () => {
-  const device = await createDevice();
-  const email = createEmail();
-  const code = await receiveCode(device, email);
-  const wrongCode = code === '000000' ? '000001' : '000000';
+describe('a wrong code', () => {
+  let device;
+  let email;
+  let code;
+  const submitWrongCode = () =>
+    signInWithEmail(device, { email, code: code === '000000' ? '000001' : '000000' });
 
-  await expect(signInWithEmail(device, { email, code: wrongCode })).rejects.toMatchObject({
-    code: 'email_code_invalid',
+  beforeEach(async () => {
+    device = await createDevice();
+    email = createEmail();
+    code = await receiveCode(device, email);
   });
 
-  expect((await signInWithEmail(device, { email, code })).outcome).toBe('created');
+  test('is refused', async () => {
+    await expect(submitWrongCode()).rejects.toMatchObject({ code: 'email_code_invalid' });
+  });
+
+  test('leaves the right code valid', async () => {
+    await expect(submitWrongCode()).rejects.toThrow();
+
+    expect((await signInWithEmail(device, { email, code })).outcome).toBe('created');
+  });
 });
 
 describe('edge case: guest merge', () => {
