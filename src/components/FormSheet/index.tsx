@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { BottomSheet } from '../BottomSheet';
 import { InlineBanner } from '../InlineBanner';
 
@@ -26,6 +26,7 @@ export function FormSheet({
     // With the keyboard open, the top of the sheet may be scrolled out of view.
     Keyboard.dismiss();
     setIsCloseRequested(true);
+    AccessibilityInfo.announceForAccessibility(t('common.discardQuestion'));
   };
   return (
     <BottomSheet title={title} onClose={isDirty ? requestClose : onClose}>

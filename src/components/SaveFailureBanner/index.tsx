@@ -1,13 +1,17 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { InlineBanner } from '../InlineBanner';
 
 export function SaveFailureBanner({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
+  const message = t('review.saveFailed');
+  // iOS ignores the banner's aria-live.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <InlineBanner
       tone="danger"
-      message={t('review.saveFailed')}
+      message={message}
       action={{ label: t('common.tryAgain'), onPress: onRetry }}
     />
   );

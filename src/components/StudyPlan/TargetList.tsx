@@ -22,6 +22,8 @@ function TargetMeter({ target }: { target: TargetProgress }): ReactElement {
   const targetCount = countTargetCards(target);
   return (
     <View
+      // A view with only layout styles is otherwise flattened, and loses its label.
+      collapsable={false}
       role="img"
       aria-label={t('studyPlan.progress', { doneCount, targetCount })}
       style={layout.row}

@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { AppleSignInButton } from '../../components/Account/AppleSignInButton';
 import { EmailPrivacyNote } from '../../components/Account/EmailPrivacyNote';
 import { SignInAppBar } from '../../components/Account/SignInAppBar';
@@ -45,6 +46,8 @@ export function SignInScreen({ route }: SignInScreenProps): ReactElement {
     if (email === null || codeRequest.isPending) {
       return;
     }
+    // The next screen's KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+    Keyboard.dismiss();
     const routeName = origin === 'app' ? 'EmailCode' : 'EmailCodeStep';
     codeRequest.mutate(
       { email, language },
