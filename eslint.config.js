@@ -23,6 +23,7 @@ function restrictImports(files, directories, packages = []) {
   };
 }
 
+const NON_TEXT_ELEMENT = ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/])';
 const REACT_PACKAGES = ['react', 'react-native'];
 const ABOVE_SERVICES = ['native', ...UI_LAYERS, 'hooks', 'store'];
 
@@ -34,6 +35,18 @@ module.exports = [
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > Literal'].map(text => ({
+          selector: `${NON_TEXT_ELEMENT} > ${text}`,
+          message: 'React Native renders a string only inside a Text. Wrap it in AppText.',
+        })),
+      ],
     },
   },
   restrictImports(['App.tsx', 'src/**'], ['native']),
