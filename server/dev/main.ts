@@ -7,6 +7,7 @@ import { startHttpServer } from '../src/http/server.js';
 import { startJobScheduler } from '../src/jobs/scheduler.js';
 import { apiRoutes } from '../src/routes.js';
 import { waitForShutdownSignal } from '../src/shutdown.js';
+import { compileWorkbookWorker } from './compileWorker.js';
 import { DATABASE_URL, ensureDatabase } from './databases.js';
 import { createDevDependencies } from './dependencies.js';
 import { startInbox } from './inbox.js';
@@ -28,6 +29,7 @@ try {
   process.exit(1);
 }
 
+await compileWorkbookWorker();
 const inbox = await startInbox();
 const dependencies = createDevDependencies(DATABASE_URL, inbox.smtpUrl);
 await migrateDatabase(dependencies.database);

@@ -10,6 +10,9 @@ export const SAMPLE_ENVIRONMENT = {
   TRUSTED_PROXY_COUNT: '0',
 };
 
+// As in the start script of package.json.
+const HEAP_GROWTH_FLAG = '--heap-growing-percent=30';
+
 export interface ServerProcess {
   url: string;
   pid: number;
@@ -24,7 +27,7 @@ export function startServerProcess(
   databaseUrl: string,
   smtpUrl: string,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [entryPath], {
+  const child = spawn(process.execPath, [HEAP_GROWTH_FLAG, entryPath], {
     cwd: new URL('..', import.meta.url),
     env: {
       ...process.env,

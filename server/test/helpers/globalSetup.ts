@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { bundleEntry } from '../../dev/bundleEntry.js';
+import { compileWorkbookWorker } from '../../dev/compileWorker.js';
 import {
   createDatabase,
   dropDatabase,
@@ -18,6 +19,7 @@ export default async function prepareTestRun(project) {
   const template = connectDatabase(getDatabaseUrl(templateName), createLogger('error'));
   await migrateDatabase(template);
   await closeDatabase(template);
+  await compileWorkbookWorker();
   const serverBundlePath = await bundleEntry('src/main.ts');
   project.provide('templateName', templateName);
   project.provide('serverBundlePath', serverBundlePath);

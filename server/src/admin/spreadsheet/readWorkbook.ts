@@ -1,9 +1,15 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import { unzipSync } from 'fflate';
-import readExcelFile from 'read-excel-file/node';
+import { WORKBOOK_WORKER_PATH } from '../../paths.js';
 import { SpreadsheetError } from './spreadsheetError.js';
+import type { WorkbookRequest, WorkbookResult } from './workbookWorker.js';
 
-/** About twice the XML of 20,000 rows with every column filled. */
-const MAX_UNCOMPRESSED_BYTES = 80 * 1024 * 1024;
+/** 20,000 rows with 10 MB of text are about 22 MB of XML. */
+const MAX_UNCOMPRESSED_BYTES = 25 * 1024 * 1024;
+/** Counts empty cells too, up to each sheet's last row and column with a value. */
+const MAX_CELL_COUNT = 2_000_000;
+const WORKER_HEAP_LIMITS = { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 6 };
 
 export interface Sheet {
   name: string;
@@ -22,12 +28,36 @@ function getUncompressedSize(bytes: Buffer): number {
   return byteCount;
 }
 
+/**
+ * The parser allocates every empty cell before a value, so one stray value in a small file can
+ * exhaust the heap. In a thread with its own heap limit, that ends the thread and not the server.
+ */
+async function parseInWorker(bytes: Buffer): Promise<WorkbookResult> {
+  const workerData: WorkbookRequest = { bytes, maxCellCount: MAX_CELL_COUNT };
+  const worker = new Worker(WORKBOOK_WORKER_PATH, {
+    workerData,
+    resourceLimits: WORKER_HEAP_LIMITS,
+  });
+  try {
+    const [result] = await once(worker, 'message');
+    return result;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') {
+      return null;
+    }
+    throw error;
+  } finally {
+    await worker.terminate();
+  }
+}
+
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
-    if (getUncompressedSize(bytes) > MAX_UNCOMPRESSED_BYTES) {
+    const sheets =
+      getUncompressedSize(bytes) > MAX_UNCOMPRESSED_BYTES ? null : await parseInWorker(bytes);
+    if (sheets === null) {
       throw new SpreadsheetError('workbookTooLarge');
     }
-    const sheets = await readExcelFile(bytes);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       records: data.map((cells, rowIndex) =>

@@ -33,7 +33,7 @@ export const errors = {
     fileRequired: 'Choose one file.',
     fileTooLarge: 'The file is larger than 10 MB. Split it into smaller files.',
     workbookTooLarge:
-      'The workbook holds too much data. Delete unused sheets and rows, or split it.',
+      'The workbook holds too much data. Delete unused sheets, rows and columns, or split it.',
     tooManyRows: 'The file has more than 20,000 rows. Split it into smaller files.',
     unsupportedFormat: 'Save the file as CSV, TSV or XLSX.',
     notUtf8:

@@ -31,7 +31,7 @@ export const errors = {
     fileRequired: '파일을 하나 선택하세요.',
     fileTooLarge: '파일이 10MB를 넘습니다. 여러 파일로 나누세요.',
     workbookTooLarge:
-      '통합 문서의 데이터가 너무 많습니다. 쓰지 않는 시트와 행을 지우거나 나누세요.',
+      '통합 문서의 데이터가 너무 많습니다. 쓰지 않는 시트와 행, 열을 지우거나 나누세요.',
     tooManyRows: '파일이 20,000행을 넘습니다. 여러 파일로 나누세요.',
     unsupportedFormat: 'CSV, TSV, XLSX 중 하나로 저장하세요.',
     notUtf8:
