@@ -8,6 +8,8 @@ const MAX_NEW_CARDS_PER_DAY = MAX_CARDS_PER_DAY / 2;
 const MIN_NEW_CARDS_PER_DAY = 10;
 const BACKLOG_SPREAD_DAYS = 7;
 const MIN_BACKLOG_SHARE = 30;
+// The reviews of about 8,500 cards fill every day, so more cards would be simulated up to any date.
+const MAX_SIMULATED_DAYS = 5 * 365;
 
 /** Each count of days starts from today. */
 export interface Timeline {
@@ -135,7 +137,7 @@ export function simulatePlan(
     unseenCount = sumValues(countUnseenCards(workloads));
   } while (
     days.length < timeline.listedDayCount ||
-    (unseenCount > 0 && days.length < timeline.daysUntilFinalReview)
+    (unseenCount > 0 && days.length < Math.min(timeline.daysUntilFinalReview, MAX_SIMULATED_DAYS))
   );
   return {
     days,

@@ -133,6 +133,12 @@ describe('unseen cards', () => {
     ).toBe(1950);
   });
 
+  test('are left out if they need over five years, however distant the exam is', () => {
+    const plan = createPlan(buildCards(8400), { examDate: '2999-01-01' });
+
+    expect(plan).toMatchObject({ isOnTrack: false, allSeenDate: null });
+  });
+
   test('are absent from an empty catalog, whose plan is on track', () => {
     expect(createPlan([], { examDate: '2027-03-02' })).toMatchObject({
       isOnTrack: true,
