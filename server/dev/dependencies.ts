@@ -9,6 +9,7 @@ import {
   type RateLimitName,
   type RateLimits,
 } from '../src/rateLimits/limits.js';
+import { DEFAULT_STORAGE_LIMITS } from '../src/sync/storageLimits.js';
 
 /** Browser tests and benchmarks create hundreds of accounts from one address. */
 function raisePerClientLimits(): RateLimits {
@@ -39,5 +40,6 @@ export function createDevDependencies(
     mailer: createSmtpMailer(smtpUrl, 'Chalkdeck <no-reply@chalkdeck.test>'),
     appleKeySet: createLocalJWKSet({ keys: [] }),
     rateLimits: raisePerClientLimits(),
+    storageLimits: DEFAULT_STORAGE_LIMITS,
   };
 }

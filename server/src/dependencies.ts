@@ -5,6 +5,7 @@ import type { AppConfig } from './config.js';
 import type { Database } from './database/connection.js';
 import type { Mailer } from './mail/mailer.js';
 import type { RateLimits } from './rateLimits/limits.js';
+import type { StorageLimits } from './sync/storageLimits.js';
 
 export interface Dependencies {
   config: AppConfig;
@@ -14,4 +15,5 @@ export interface Dependencies {
   mailer: Mailer;
   appleKeySet: JWTVerifyGetKey;
   rateLimits: RateLimits;
+  storageLimits: StorageLimits;
 }

@@ -10,6 +10,7 @@ import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/mailer.js';
 import { DEFAULT_RATE_LIMITS } from './rateLimits/limits.js';
 import { waitForShutdownSignal } from './shutdown.js';
+import { DEFAULT_STORAGE_LIMITS } from './sync/storageLimits.js';
 
 const config = loadConfig(process.env);
 const logger = createLogger(config.logLevel);
@@ -21,6 +22,7 @@ const dependencies: Dependencies = {
   mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
   appleKeySet: createRemoteJWKSet(new URL('https://appleid.apple.com/auth/keys')),
   rateLimits: DEFAULT_RATE_LIMITS,
+  storageLimits: DEFAULT_STORAGE_LIMITS,
 };
 
 const jobScheduler = await startJobScheduler(dependencies);

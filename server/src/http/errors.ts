@@ -17,6 +17,7 @@ export const STATUS_BY_ERROR_CODE = {
   group_full: 409,
   group_limit_reached: 409,
   exam_date_required: 409,
+  storage_limit_reached: 409,
   payload_too_large: 413,
   rate_limited: 429,
   internal_error: 500,

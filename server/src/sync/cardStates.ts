@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { lockUser } from '../auth/users.js';
 import type { Queryable } from '../database/connection.js';
 import { unnestRows } from '../database/unnest.js';
 import {
@@ -46,8 +45,9 @@ export async function updateMasteredCardCount(
     WHERE id = ${userId}`);
 }
 
+/** The caller holds the user's lock. */
 export async function storeCardStates(
-  database: Queryable,
+  transaction: Queryable,
   userId: string,
   states: CardState[],
 ): Promise<void> {
@@ -61,9 +61,7 @@ export async function storeCardStates(
     lapses: 'integer',
     isWeak: 'boolean',
   });
-  await database.transaction(async transaction => {
-    await lockUser(transaction, userId);
-    await transaction.execute(sql`
+  await transaction.execute(sql`
       INSERT INTO card_states (user_id, card_id, ef, reps, interval_days, due_at, lapses, is_weak)
       SELECT ${userId}, * FROM ${rows}
       ON CONFLICT (user_id, card_id) DO UPDATE SET
@@ -73,6 +71,5 @@ export async function storeCardStates(
         due_at = excluded.due_at,
         lapses = excluded.lapses,
         is_weak = excluded.is_weak`);
-    await updateMasteredCardCount(transaction, userId);
-  });
+  await updateMasteredCardCount(transaction, userId);
 }

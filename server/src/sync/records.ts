@@ -1,5 +1,4 @@
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
-import { lockUser } from '../auth/users.js';
 import type { Queryable } from '../database/connection.js';
 import { createPage, type Page, type PageRequest } from './pagination.js';
 import type { ConflictResolver } from './recordConflicts.js';
@@ -28,37 +27,35 @@ async function findStoredVersions(
   return new Map(rows.map(parseRow).map(record => [getRecordId(record), record]));
 }
 
+/** The caller holds the user's lock. */
 export async function storeRecords(
-  database: Queryable,
+  transaction: Queryable,
   userId: string,
   incomingRecords: SyncRecord[],
   resolveConflict: ConflictResolver,
 ): Promise<void> {
-  await database.transaction(async transaction => {
-    await lockUser(transaction, userId);
-    const storedVersions = await findStoredVersions(transaction, userId, incomingRecords);
-    const newVersions = new Map<string, SyncRecord>();
-    for (const incoming of incomingRecords) {
-      const recordId = getRecordId(incoming);
-      const current = newVersions.get(recordId) ?? storedVersions.get(recordId);
-      const resolved = current ? resolveConflict(current, incoming) : incoming;
-      if (resolved !== current) {
-        newVersions.set(recordId, resolved);
-      }
+  const storedVersions = await findStoredVersions(transaction, userId, incomingRecords);
+  const newVersions = new Map<string, SyncRecord>();
+  for (const incoming of incomingRecords) {
+    const recordId = getRecordId(incoming);
+    const current = newVersions.get(recordId) ?? storedVersions.get(recordId);
+    const resolved = current ? resolveConflict(current, incoming) : incoming;
+    if (resolved !== current) {
+      newVersions.set(recordId, resolved);
     }
-    await insertSequencedRows(
-      transaction,
-      userId,
-      [...newVersions.values()].map(record => ({ ...record, value: JSON.stringify(record.value) })),
-      { kind: 'text', key: 'text', value: 'text', updatedAt: 'timestamptz' },
-      sql`INSERT INTO records (user_id, sequence, kind, key, value_json, updated_at)
+  }
+  await insertSequencedRows(
+    transaction,
+    userId,
+    [...newVersions.values()].map(record => ({ ...record, value: JSON.stringify(record.value) })),
+    { kind: 'text', key: 'text', value: 'text', updatedAt: 'timestamptz' },
+    sql`INSERT INTO records (user_id, sequence, kind, key, value_json, updated_at)
       SELECT * FROM sequenced_rows
       ON CONFLICT (user_id, kind, key) DO UPDATE SET
         sequence = excluded.sequence,
         value_json = excluded.value_json,
         updated_at = excluded.updated_at`,
-    );
-  });
+  );
 }
 
 export async function getRecordPage(

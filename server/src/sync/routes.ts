@@ -21,6 +21,12 @@ import {
   recordUploadSchema,
   syncRecordSchema,
 } from './recordSchemas.js';
+import {
+  enforceLogLimit,
+  enforceStorageLimits,
+  getCardStateUsage,
+  getRecordUsage,
+} from './storageLimits.js';
 
 const MEBIBYTE = 1024 * 1024;
 
@@ -37,10 +43,13 @@ export const syncRoutes = [
     body: logUploadSchema,
     maxBodyBytes: MEBIBYTE,
     response: logUploadResultSchema,
-    async handleRequest({ session, body }, { database }) {
+    errorCodes: ['storage_limit_reached'],
+    async handleRequest({ session: { userId }, body }, dependencies) {
       const { validItems, rejections } = validateBatch(body.logs, compiledLogSchema, 'log');
-      const syncEpoch = await getSyncEpoch(database);
-      await storeLogs(database, session.userId, validItems);
+      const syncEpoch = await getSyncEpoch(dependencies.database);
+      await enforceLogLimit(dependencies, userId, database =>
+        storeLogs(database, userId, validItems),
+      );
       return {
         acceptedIds: validItems.map(log => log.id),
         rejectedLogs: rejections.map(({ input, message }) => ({ id: input.id, message })),
@@ -80,10 +89,13 @@ export const syncRoutes = [
     body: recordUploadSchema,
     maxBodyBytes: 9 * MEBIBYTE,
     response: recordUploadResultSchema,
-    async handleRequest({ session, body }, { database }) {
+    errorCodes: ['storage_limit_reached'],
+    async handleRequest({ session: { userId }, body }, dependencies) {
       const { validItems, rejections } = validateBatch(body.records, syncRecordSchema, 'record');
-      const syncEpoch = await getSyncEpoch(database);
-      await storeRecords(database, session.userId, validItems, resolveUploadConflict);
+      const syncEpoch = await getSyncEpoch(dependencies.database);
+      await enforceStorageLimits(dependencies, userId, getRecordUsage, transaction =>
+        storeRecords(transaction, userId, validItems, resolveUploadConflict),
+      );
       return {
         acceptedRecords: validItems.map(({ kind, key, updatedAt }) => ({ kind, key, updatedAt })),
         rejectedRecords: rejections.map(({ input: { kind, key }, message }) => ({
@@ -124,9 +136,12 @@ export const syncRoutes = [
     body: cardStateUploadSchema,
     maxBodyBytes: MEBIBYTE,
     response: z.object({ syncEpoch: syncEpochSchema }).meta({ id: 'CardStateUploadResult' }),
-    async handleRequest({ session, body }, { database }) {
-      const syncEpoch = await getSyncEpoch(database);
-      await storeCardStates(database, session.userId, body.cardStates);
+    errorCodes: ['storage_limit_reached'],
+    async handleRequest({ session: { userId }, body }, dependencies) {
+      const syncEpoch = await getSyncEpoch(dependencies.database);
+      await enforceStorageLimits(dependencies, userId, getCardStateUsage, transaction =>
+        storeCardStates(transaction, userId, body.cardStates),
+      );
       return { syncEpoch };
     },
   }),
