@@ -64,16 +64,30 @@ test('lists errors by row and column, and offers no import', async () => {
   expect(getPageText(page)).not.toContain('Import 1 row');
 });
 
-test('the template imports, and changes nothing the second time', async () => {
-  const { server, editor } = await createAdminSite();
-  const template = (await editor.openPage('/import/template.csv')).text;
-  await editor.submitForm(await editor.uploadFile(template), 'Import 6 rows');
-  await publishChanges(editor);
+async function uploadTemplate(editor) {
+  return editor.uploadFile((await editor.openPage('/import/template.csv')).text);
+}
 
-  const page = await editor.uploadFile(template);
+async function publishTemplate(editor) {
+  await editor.submitForm(await uploadTemplate(editor), 'Import 6 rows');
+  await publishChanges(editor);
+}
+
+test('the template imports a card of each type', async () => {
+  const { server, editor } = await createAdminSite();
+
+  await publishTemplate(editor);
 
   const { theories } = await downloadCatalog(server, 1);
   expect(theories[1].cards.map(card => card.type)).toEqual(['flash', 'mcq', 'blank', 'compare']);
+});
+
+test('the template changes nothing the second time', async () => {
+  const { editor } = await createAdminSite();
+  await publishTemplate(editor);
+
+  const page = await uploadTemplate(editor);
+
   expect(getPageText(page)).toContain('New 0 Changed 0 Unchanged 6 Errors 0');
 });
 

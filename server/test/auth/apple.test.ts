@@ -26,15 +26,22 @@ function requestSignIn(client, identityToken) {
   return client.api.post('/auth/apple').send({ identityToken, nonce: NONCE });
 }
 
-test('upgrades a guest, and signs a second device in to the same account', async () => {
+test('upgrades a guest', async () => {
   const guest = await createGuest(server);
 
-  const first = await requestSignIn(guest, await signToken());
-  const second = await requestSignIn(await createGuest(server), await signToken());
+  const { body } = await requestSignIn(guest, await signToken());
 
-  expect(first.body).toMatchObject({ userId: guest.userId, outcome: 'upgraded' });
-  expect(second.body).toMatchObject({ userId: guest.userId, outcome: 'merged' });
+  expect(body).toMatchObject({ userId: guest.userId, outcome: 'upgraded' });
   expect((await guest.api.get('/account')).body.signInMethod).toBe('apple');
+});
+
+test('signs a second device in to the same account', async () => {
+  const [guest, sub] = [await createGuest(server), 'subject-with-two-devices'];
+  await requestSignIn(guest, await signToken({ sub }));
+
+  const { body } = await requestSignIn(await createGuest(server), await signToken({ sub }));
+
+  expect(body).toMatchObject({ userId: guest.userId, outcome: 'merged' });
 });
 
 test('creates one account for concurrent first sign-ins', async () => {

@@ -1,19 +1,24 @@
 import { randomBytes } from 'node:crypto';
 import { inject } from 'vitest';
 import { createDatabase, getDatabaseUrl } from '../../dev/databases.js';
+import { connectDatabase } from '../../src/database/connection.js';
+import { createLogger } from '../../src/logger.js';
 
-// A worker reuses its databases: creating and dropping one takes longer than most tests.
-const idleDatabaseUrls = [];
+// A worker reuses its databases and their connections, which take longer to create than most tests.
+const idleDatabases = [];
 
-/** Returns the URL of a migrated database with no rows. */
+/** Returns a migrated database with no rows, and its URL. */
 export async function acquireDatabase() {
-  if (idleDatabaseUrls.length > 0) {
-    return idleDatabaseUrls.pop();
+  if (idleDatabases.length > 0) {
+    return idleDatabases.pop();
   }
   const templateName = inject('templateName');
   const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
   await createDatabase(databaseName, templateName);
-  return getDatabaseUrl(databaseName);
+  const url = new URL(getDatabaseUrl(databaseName));
+  // No test stops PostgreSQL itself, so a commit need not wait for the disk.
+  url.searchParams.set('options', '-c synchronous_commit=off');
+  return { databaseUrl: url.href, database: connectDatabase(url.href, createLogger('silent')) };
 }
 
 export async function releaseDatabase(databaseUrl, database) {
@@ -28,5 +33,5 @@ export async function releaseDatabase(databaseUrl, database) {
     WITH ${deletions.join()} SELECT;
     SELECT setval(sequencename::text, 1, false) FROM pg_sequences WHERE schemaname = 'public';
     DROP SCHEMA IF EXISTS pgboss CASCADE`);
-  idleDatabaseUrls.push(databaseUrl);
+  idleDatabases.push({ databaseUrl, database });
 }

@@ -3,7 +3,6 @@ import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import { createDevDependencies } from '../../dev/dependencies.js';
 import { startInbox } from '../../dev/inbox.js';
 import { createApp } from '../../src/app.js';
-import { closeDatabase } from '../../src/database/connection.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { startHttpServer } from '../../src/http/server.js';
 import { createLogger } from '../../src/logger.js';
@@ -24,13 +23,14 @@ function createTestClock() {
 
 /** The production app on a loopback port, with its own database, SMTP inbox and clock. */
 async function startTestServer(overrides: Partial<Dependencies>) {
-  const databaseUrl = await acquireDatabase();
+  const { databaseUrl, database } = await acquireDatabase();
   const inbox = await startInbox();
   const clock = createTestClock();
   const logLines: string[] = [];
   const logger = createLogger('debug', { write: line => logLines.push(line) });
   const dependencies = {
     ...createDevDependencies(databaseUrl, inbox.smtpUrl, logger),
+    database,
     clock,
     ...overrides,
   };
@@ -41,15 +41,14 @@ async function startTestServer(overrides: Partial<Dependencies>) {
     /** Sends requests with no bearer token. */
     api: supertest(url),
     dependencies,
-    database: dependencies.database,
+    database,
     databaseUrl,
     clock,
     inbox,
     logLines,
     async close() {
       await httpServer.close();
-      await releaseDatabase(databaseUrl, dependencies.database);
-      await Promise.all([inbox.close(), closeDatabase(dependencies.database)]);
+      await Promise.all([inbox.close(), releaseDatabase(databaseUrl, database)]);
     },
   };
 }

@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { seedSampleProducts } from '../../dev/sampleProducts.js';
 import { issueCodeBatch } from '../../src/entitlements/activationCodes.js';
+import { createKeepAliveAgent } from './httpAgent.js';
 import { uploadProfile } from './syncData.js';
 
 /** `api` sends the user's bearer token with every request. */
 export function createClient(server, credentials) {
   return {
     ...credentials,
-    api: supertest.agent(server.url).auth(credentials.token, { type: 'bearer' }),
+    api: createKeepAliveAgent(server.url).auth(credentials.token, { type: 'bearer' }),
   };
 }
 

@@ -39,7 +39,7 @@ test.each([null, '2027-03-01', '2026-11-28', 'November'])(
   },
 );
 
-test('stores the generated plan until it is deleted', async () => {
+test('stores the generated plan', async () => {
   const user = await createLearner();
 
   const { body } = await requestPlan(user);
@@ -50,7 +50,14 @@ test('stores the generated plan until it is deleted', async () => {
     startDate: '2027-03-01',
   });
   expect((await user.api.get('/study-plan')).body).toEqual(body);
+});
+
+test('deletes the stored plan', async () => {
+  const user = await createLearner();
+  await requestPlan(user).expect(200);
+
   await user.api.delete('/study-plan').expect(204);
+
   expect((await user.api.get('/study-plan')).body).toEqual({ plan: null });
 });
 
