@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { createWorkbook } from '../../dev/workbook.js';
 import { readSpreadsheet } from '../../src/admin/spreadsheet/readSpreadsheet.js';
@@ -86,6 +86,21 @@ test.each([
   const reading = readContent(createWorkbook(records), 'notes.xlsx');
 
   await expect(reading).rejects.toMatchObject({ code: 'workbookTooLarge' });
+});
+
+test('refuses a formula error instead of reading it as an empty cell', async () => {
+  const entries = unzipSync(createWorkbook([['type', 'retired'], ['flash']]));
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  entries[sheetPath] = strToU8(
+    strFromU8(entries[sheetPath]).replace(
+      '</row></sheetData>',
+      '<c r="B2" t="e"><v>#REF!</v></c>$&',
+    ),
+  );
+
+  const reading = readContent(Buffer.from(zipSync(entries)), 'notes.xlsx');
+
+  await expect(reading).rejects.toMatchObject({ code: 'errorCell', location: 'B2' });
 });
 
 test('accepts exactly 20,000 rows', async () => {

@@ -43,7 +43,7 @@ async function parseInWorker(bytes: Buffer): Promise<WorkbookResult> {
     return result;
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') {
-      return null;
+      return { errorCode: 'workbookTooLarge' };
     }
     throw error;
   } finally {
@@ -53,12 +53,14 @@ async function parseInWorker(bytes: Buffer): Promise<WorkbookResult> {
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
-    const sheets =
-      getUncompressedSize(bytes) > MAX_UNCOMPRESSED_BYTES ? null : await parseInWorker(bytes);
-    if (sheets === null) {
+    if (getUncompressedSize(bytes) > MAX_UNCOMPRESSED_BYTES) {
       throw new SpreadsheetError('workbookTooLarge');
     }
-    return sheets.map(({ sheet, data }) => ({
+    const result = await parseInWorker(bytes);
+    if ('errorCode' in result) {
+      throw new SpreadsheetError(result.errorCode, result.location);
+    }
+    return result.sheets.map(({ sheet, data }) => ({
       name: sheet,
       records: data.map((cells, rowIndex) =>
         cells.map(cell => {

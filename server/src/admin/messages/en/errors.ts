@@ -41,6 +41,8 @@ export const errors = {
     notCp949: 'The file is not valid CP949. Choose UTF-8 below, or save it as “CSV UTF-8”.',
     invalidQuotes: (row: string) => `Row ${row} has a quotation mark that is not closed properly.`,
     invalidWorkbook: 'The workbook could not be opened. Save it again as XLSX, without a password.',
+    errorCell: (address: string) =>
+      `Cell ${address} holds a formula error, such as #REF! or #NAME?. Correct or clear it.`,
     dateCell: (row: string) =>
       `Row ${row} has a cell that Excel turned into a date. Format it as text and type it again.`,
     headerMissing: 'No header row was found. It needs a “type” column, as in the template.',

@@ -39,6 +39,8 @@ export const errors = {
     notCp949: 'CP949 파일이 아닙니다. 아래에서 UTF-8을 고르거나 “CSV UTF-8”로 저장하세요.',
     invalidQuotes: (row: string) => `행 ${row}에 제대로 닫히지 않은 큰따옴표가 있습니다.`,
     invalidWorkbook: '통합 문서를 열 수 없습니다. 암호 없이 XLSX로 다시 저장하세요.',
+    errorCell: (address: string) =>
+      `${address} 셀에 #REF!, #NAME? 같은 수식 오류가 있습니다. 값을 고치거나 지우세요.`,
     dateCell: (row: string) =>
       `행 ${row}에 엑셀이 날짜로 바꾼 셀이 있습니다. 서식을 텍스트로 바꾸고 다시 입력하세요.`,
     headerMissing: '머리글 행을 찾지 못했습니다. 양식처럼 “type” 열이 있어야 합니다.',
