@@ -23,7 +23,8 @@ export interface PersistentConnection extends SqlJsConnection {
 export function replaceStoredDatabase(snapshot: Uint8Array | null): Promise<void> {
   return store('readwrite', objectStore => {
     objectStore.clear();
-    objectStore.put(snapshot, 0);
+    // A Blob is read without the copies that deserializing an array makes.
+    objectStore.put(snapshot && new Blob([snapshot as BlobPart]), 0);
     return promisifyRequest(objectStore.transaction);
   });
 }
@@ -32,18 +33,22 @@ export function replaceStoredDatabase(snapshot: Uint8Array | null): Promise<void
 export async function createSnapshot(
   populate: (connection: SqlJsConnection) => Promise<void>,
 ): Promise<Uint8Array> {
-  const database = new (await loadSqlJs()).Database();
-  await populate(createSqlJsConnection(database));
-  return database.export();
+  const connection = createSqlJsConnection(new (await loadSqlJs()).Database());
+  await populate(connection);
+  return connection.exportDatabase();
+}
+
+async function loadStoredDatabase(): Promise<{ snapshot: Uint8Array; journal: SqlStatement[][] }> {
+  const [storedSnapshot, ...journal] = await values(store);
+  if (storedSnapshot === undefined) {
+    await replaceStoredDatabase(null);
+  }
+  return { snapshot: new Uint8Array(await new Response(storedSnapshot).arrayBuffer()), journal };
 }
 
 export async function openPersistentConnection(): Promise<PersistentConnection> {
-  const [sqlJs, [snapshot, ...journal]] = await Promise.all([loadSqlJs(), values(store)]);
-  if (snapshot === undefined) {
-    await replaceStoredDatabase(null);
-  }
-  const database = new sqlJs.Database(snapshot);
-  const connection = createSqlJsConnection(database);
+  const [sqlJs, { snapshot, journal }] = await Promise.all([loadSqlJs(), loadStoredDatabase()]);
+  const connection = createSqlJsConnection(new sqlJs.Database(snapshot));
   for (const statements of journal) {
     await connection.executeBatch(statements);
   }
@@ -55,7 +60,7 @@ export async function openPersistentConnection(): Promise<PersistentConnection> 
     if (!isClosed && journalParameterCount > MAX_JOURNAL_PARAMETER_COUNT) {
       journalLength = 0;
       journalParameterCount = 0;
-      replaceStoredDatabase(database.export());
+      replaceStoredDatabase(connection.exportDatabase());
     }
   }, COMPACTION_DELAY_MS);
 

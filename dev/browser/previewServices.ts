@@ -11,7 +11,6 @@ import { createStandIns, type StandIns } from '../standIns';
 import { createAdjustableClock } from '../standIns/clock';
 import {
   createSnapshot,
-  openPersistentConnection,
   replaceStoredDatabase,
   type PersistentConnection,
 } from './persistentConnection';
@@ -35,7 +34,7 @@ function createLocalStorage(prefix: string): KeyValueStorage {
 }
 
 /** Returns stand-ins whose data, clock and network state survive a reload. */
-export async function createPreviewServices(): Promise<PreviewServices> {
+export function createPreviewServices(sqlConnection: PersistentConnection): PreviewServices {
   const clock = createAdjustableClock({
     getBaseEpochMs: Date.now,
     getBaseMonotonicMs: () => performance.now(),
@@ -43,7 +42,6 @@ export async function createPreviewServices(): Promise<PreviewServices> {
     initialOffsetMs: Number(localStorage.getItem(CLOCK_OFFSET_KEY)),
     onOffsetChange: offsetMs => localStorage.setItem(CLOCK_OFFSET_KEY, String(offsetMs)),
   });
-  const sqlConnection = await openPersistentConnection();
   const standIns = createStandIns({
     apiBaseUrl: import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:3000',
     catalogSeed: bundledCatalogSeed,

@@ -6,7 +6,12 @@ export default async function startServers() {
   const apiServer = await startTemporaryServer();
   process.env.VITE_API_URL = apiServer.url;
   await build({ root: 'dev', logLevel: 'error' });
-  const previewServer = await preview({ root: 'dev', preview: { host: '127.0.0.1', port: 0 } });
+  // A cached script keeps its compiled code between launches, as a phone's bundle is precompiled.
+  const headers = { 'Cache-Control': 'max-age=3600' };
+  const previewServer = await preview({
+    root: 'dev',
+    preview: { host: '127.0.0.1', port: 0, headers },
+  });
   process.env.PREVIEW_URL = previewServer.resolvedUrls.local[0];
 
   return () => Promise.all([previewServer.close(), apiServer.stop()]);
