@@ -2,6 +2,8 @@ import { Dimensions } from 'react-native';
 
 export const FONT_SCALE_KEY = 'preview.fontScale';
 
+const TEXT_SELECTOR = '[dir=auto], [dir=auto] span';
+
 interface Fiber {
   return: Fiber | null;
   memoizedProps: { maxFontSizeMultiplier?: number } | null;
@@ -17,6 +19,13 @@ function getMaxFontScale(element: Element): number {
   return fiber?.memoizedProps?.maxFontSizeMultiplier ?? Infinity;
 }
 
+function scaleText(element: HTMLElement, scale: number): void {
+  Object.assign(element.style, { fontSize: '', lineHeight: '' });
+  const { fontSize, lineHeight } = getComputedStyle(element);
+  element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+  element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+}
+
 /** Imitates the phone's text size setting, which a browser does not have. Call it before rendering. */
 export function emulateFontScale(fontScale: number): void {
   Dimensions.get('window').fontScale = fontScale;
@@ -24,23 +33,20 @@ export function emulateFontScale(fontScale: number): void {
     dimensions.window.fontScale = fontScale;
   });
 
-  const scaledFontSizes = new WeakMap<Element, string>();
-  const scaleTextElements = (): void => {
-    for (const element of document.querySelectorAll<HTMLElement>(
-      '[style*="font-size"]:not(svg *)',
-    )) {
-      const { style } = element;
-      if (scaledFontSizes.get(element) !== style.fontSize) {
-        const scale = Math.min(fontScale, getMaxFontScale(element));
-        style.fontSize = `${parseFloat(style.fontSize) * scale}px`;
-        style.lineHeight = `${parseFloat(style.lineHeight) * scale}px`;
-        scaledFontSizes.set(element, style.fontSize);
-      }
+  // A text's size comes from its classes, so it is scaled again only when they change.
+  const scaledClassNames = new WeakMap<Element, string>();
+  const scaleChangedTexts = (): void => {
+    const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)].filter(
+      element => scaledClassNames.get(element) !== element.className,
+    );
+    for (const element of elements) {
+      scaleText(element, Math.min(fontScale, getMaxFontScale(element)));
+      scaledClassNames.set(element, element.className);
     }
   };
-  new MutationObserver(scaleTextElements).observe(document.body, {
+  new MutationObserver(scaleChangedTexts).observe(document.body, {
     subtree: true,
     childList: true,
-    attributeFilter: ['style'],
+    attributeFilter: ['class'],
   });
 }

@@ -1,7 +1,8 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
-import { useAppTheme } from '../../theme/theme';
+import { createStyleHook } from '../../theme/theme';
 import {
   FONT_FAMILIES,
   TYPOGRAPHY,
@@ -22,7 +23,7 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeightName;
-  align?: 'left' | 'center' | 'right';
+  align?: keyof typeof alignStyles;
 }
 
 export function AppText({
@@ -33,18 +34,28 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useAppTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
-        TYPOGRAPHY[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: FONT_FAMILIES[weight] },
+        variantStyles[variant],
+        colorStyles[color],
+        align && alignStyles[align],
+        weight && weightStyles[weight],
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+const weightStyles = StyleSheet.create(mapValues(FONT_FAMILIES, fontFamily => ({ fontFamily })));
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useColorStyles = createStyleHook(({ colors }) => mapValues(colors, color => ({ color })));
