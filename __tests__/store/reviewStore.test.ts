@@ -16,6 +16,15 @@ async function revealAndGrade(grade = GRADE.knewIt) {
   await getReview().gradeCard(grade);
 }
 
+const suspendCard = cardId => setCardFlag(services, { cardId, kind: 'suspension', isSet: true });
+
+async function endTrialAfterGrades(gradeCount) {
+  for (let index = 0; index < gradeCount; index += 1) {
+    await gradeCard(services, 'tyler-flash', 'knewIt');
+  }
+  await updateProfile(services, { trialStartedAt: '2027-01-01T00:00:00.000Z' });
+}
+
 beforeEach(async () => {
   services = await createTestServices();
   getReview = createReviewStore(
@@ -88,8 +97,17 @@ describe('the review store', () => {
     expect(getReview().attempt.hintsUsed).toBe(1);
   });
 
+  it('stays on the open card when undo reaches a suspended one', async () => {
+    await revealAndGrade();
+    await suspendCard('piaget-flash');
+
+    await getReview().undoGrade();
+
+    expect(getReview()).toMatchObject({ attempt: { cardIndex: 1 }, gradedAttempts: [] });
+  });
+
   it('skips the current card once it is suspended', async () => {
-    await setCardFlag(services, { cardId: 'piaget-flash', kind: 'suspension', isSet: true });
+    await suspendCard('piaget-flash');
 
     await getReview().refreshCard();
 
@@ -108,10 +126,7 @@ describe('the review store', () => {
   });
 
   it('ends after the open card when the trial expires past the free quota', async () => {
-    for (let index = 0; index < 30; index += 1) {
-      await gradeCard(services, 'tyler-flash', 'knewIt');
-    }
-    await updateProfile(services, { trialStartedAt: '2027-01-01T00:00:00.000Z' });
+    await endTrialAfterGrades(30);
 
     await revealAndGrade();
 
@@ -119,5 +134,87 @@ describe('the review store', () => {
       isFinished: true,
       gradedAttempts: [{ dueAt: '2027-03-03' }],
     });
+  });
+});
+
+describe('with the next card prefetched', () => {
+  it('moves to that card after a grade', async () => {
+    await getReview().prefetchNextCard();
+    const { nextAttempt } = getReview();
+
+    await revealAndGrade();
+
+    expect(getReview().attempt).toMatchObject({ id: nextAttempt.id, card: { id: 'piaget-mcq' } });
+  });
+
+  it('keeps the open card until its grade is committed', async () => {
+    await getReview().prefetchNextCard();
+    services.sqlConnection.failStatements('INTO card_states');
+
+    await revealAndGrade();
+
+    expect(getReview().attempt.card.id).toBe('piaget-flash');
+  });
+
+  it('counts msTaken from when that card is shown', async () => {
+    await getReview().prefetchNextCard();
+    services.clock.advanceTime(7000);
+    await revealAndGrade();
+    services.clock.advanceTime(2000);
+
+    await revealAndGrade();
+
+    expect(await listCardLogs(services.database, ['piaget-mcq'])).toMatchObject([
+      { msTaken: 2000 },
+    ]);
+  });
+
+  it('ends after the last card of the free quota', async () => {
+    await endTrialAfterGrades(29);
+    await getReview().prefetchNextCard();
+
+    await revealAndGrade();
+
+    expect(getReview().isFinished).toBe(true);
+  });
+
+  it('skips that card when it was suspended from another screen', async () => {
+    await getReview().prefetchNextCard();
+    await suspendCard('piaget-mcq');
+    await getReview().refreshCard();
+
+    await revealAndGrade();
+
+    expect(getReview().attempt.card.id).toBe('piaget-blank');
+  });
+
+  it('skips both cards when both were suspended from another screen', async () => {
+    await getReview().prefetchNextCard();
+    await suspendCard('piaget-flash');
+    await suspendCard('piaget-mcq');
+
+    await getReview().refreshCard();
+
+    expect(getReview().attempt.card.id).toBe('piaget-blank');
+  });
+
+  it('returns to the card after the undone one', async () => {
+    await revealAndGrade();
+    await getReview().prefetchNextCard();
+    await getReview().undoGrade();
+
+    await revealAndGrade();
+
+    expect(getReview().attempt.card.id).toBe('piaget-mcq');
+  });
+
+  it('reads that card again when the prefetch failed', async () => {
+    services.sqlConnection.failStatements('FROM active_cards');
+    await getReview().prefetchNextCard();
+    services.sqlConnection.failStatements(null);
+
+    await revealAndGrade();
+
+    expect(getReview().attempt.card.id).toBe('piaget-mcq');
   });
 });

@@ -1,11 +1,17 @@
 import { useEffect, useState } from 'react';
 
-/** Becomes true `delayMs` after the component mounts. */
-export function useHasElapsed(delayMs: number): boolean {
+/** Becomes true once the component has been mounted, with `isRunning`, for `delayMs`. */
+export function useHasElapsed(delayMs: number, isRunning: boolean = true): boolean {
   const [hasElapsed, setHasElapsed] = useState(false);
   useEffect(() => {
+    if (!isRunning) {
+      return undefined;
+    }
     const timeoutId = setTimeout(() => setHasElapsed(true), delayMs);
-    return () => clearTimeout(timeoutId);
-  }, [delayMs]);
+    return () => {
+      clearTimeout(timeoutId);
+      setHasElapsed(false);
+    };
+  }, [delayMs, isRunning]);
   return hasElapsed;
 }

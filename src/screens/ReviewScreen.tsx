@@ -6,13 +6,10 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { ErrorView } from '../components/ErrorView';
-import { LoadingPlaceholder, PlaceholderCard } from '../components/LoadingPlaceholder';
-import { Flashcard } from '../components/Review/Flashcard';
-import { ReviewFooter } from '../components/Review/ReviewFooter';
+import { ReviewDeck } from '../components/Review/ReviewDeck';
 import { ReviewSummaryView } from '../components/Review/ReviewSummaryView';
 import { SessionBar } from '../components/Review/SessionBar';
-import { ScreenContainer, ScreenScroll } from '../components/Screen';
+import { ScreenContainer } from '../components/Screen';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useLanguage } from '../hooks/useLanguage';
 import { useServices } from '../hooks/useServices';
@@ -29,15 +26,13 @@ export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): React
   const [store] = useState(() =>
     createReviewStore(services, route.params, () => languageRef.current),
   );
-  const review = useStore(store);
+  const isFinished = useStore(store, state => state.isFinished);
+  const hasSummary = useStore(store, state => state.isFinished && state.gradedAttempts.length > 0);
   const isQuotaReached = useLearnerStore(state => state.quota.remainingCardCount === 0);
-  const { attempt, isFinished } = review;
-  const cardCount = route.params.cardIds.length;
   const isGraded = route.params.mode !== 'ungraded';
-  const hasGrades = review.gradedAttempts.length > 0;
 
   function exitReview(): void {
-    if (hasGrades) {
+    if (hasSummary) {
       trackEvent(services, 'review_completed');
     }
     if (isGraded && isQuotaReached) {
@@ -57,42 +52,19 @@ export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): React
 
   const exitWithoutSummary = useEffectEvent(exitReview);
   useEffect(() => {
-    if (isFinished && !hasGrades) {
+    if (isFinished && !hasSummary) {
       exitWithoutSummary();
     }
-  }, [isFinished, hasGrades]);
+  }, [isFinished, hasSummary]);
 
-  useHardwareBack(isFinished ? exitReview : review.finishReview);
+  useHardwareBack(isFinished ? exitReview : store.getState().finishReview);
 
-  if (isFinished && hasGrades) {
-    return <ReviewSummaryView review={review} onDone={exitReview} />;
+  if (hasSummary) {
+    return <ReviewSummaryView store={store} onDone={exitReview} />;
   }
   return (
-    <ScreenContainer
-      header={
-        <SessionBar
-          cardIndex={attempt?.cardIndex ?? 0}
-          cardCount={cardCount}
-          canUndo={hasGrades}
-          onUndo={review.undoGrade}
-          onClose={review.finishReview}
-        />
-      }
-      footer={attempt && <ReviewFooter review={review} attempt={attempt} isGraded={isGraded} />}
-    >
-      {attempt ? (
-        <Flashcard review={review} attempt={attempt} />
-      ) : (
-        <ScreenScroll>
-          {review.retryFailedStep ? (
-            <ErrorView onRetry={review.retryFailedStep} />
-          ) : (
-            <LoadingPlaceholder>
-              <PlaceholderCard bodyHeight={440} />
-            </LoadingPlaceholder>
-          )}
-        </ScreenScroll>
-      )}
+    <ScreenContainer header={<SessionBar store={store} cardCount={route.params.cardIds.length} />}>
+      <ReviewDeck store={store} isGraded={isGraded} />
     </ScreenContainer>
   );
 }

@@ -1,14 +1,19 @@
-import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CardResponse } from '../domain/cardResponse';
 import type { Language } from '../domain/catalog';
 import type { ReviewMode } from '../domain/reviewLog';
-import type { GradedCard } from '../domain/reviewSummary';
-import { getNextSchedule, type Grade } from '../domain/scheduler';
+import type { Grade } from '../domain/scheduler';
 import { getQuota } from '../services/quota';
-import { findReviewCard, type ReviewCard } from '../services/reviewCard';
-import { recordAnswer, setLogFlag } from '../services/reviewLogs';
+import { findReviewCard } from '../services/reviewCard';
+import { setLogFlag } from '../services/reviewLogs';
 import type { Services } from '../services/services';
+import {
+  createAttempt,
+  restoreAttempt,
+  saveGrade,
+  type CardAttempt,
+  type GradedAttempt,
+} from './cardAttempt';
 
 export type ReviewOptions = {
   /** An `ungraded` review writes no log and uses no quota. */
@@ -16,32 +21,18 @@ export type ReviewOptions = {
   cardIds: string[];
 };
 
-/** One showing of a card. Its `id` becomes the id of the log. */
-export interface CardAttempt extends ReviewCard {
-  id: string;
-  cardIndex: number;
-  startedAtMonotonicMs: number;
-  hintsUsed: number;
-  typedText: string;
-  isRevealed: boolean;
-  /** True when undo brought the card back. */
-  isRestored: boolean;
-  response: CardResponse | null;
-}
-
-interface GradedAttempt extends GradedCard {
-  attempt: CardAttempt;
-}
-
 export interface ReviewState {
   /** Null before the first card has loaded. */
   attempt: CardAttempt | null;
+  /** Null until `prefetchNextCard` has found a card that can follow `attempt`. */
+  nextAttempt: CardAttempt | null;
   gradedAttempts: GradedAttempt[];
   isFinished: boolean;
   isClosedEarly: boolean;
   /** Set while the latest step has failed. */
   retryFailedStep: (() => Promise<void>) | null;
   showNextCard(): Promise<void>;
+  prefetchNextCard(): Promise<void>;
   /** Loads the first card, or reloads the current one and skips it if it left the review. */
   refreshCard(): Promise<void>;
   showHint(): void;
@@ -52,60 +43,27 @@ export interface ReviewState {
   finishReview(): void;
 }
 
-function createAttempt(
-  reviewCard: ReviewCard,
-  cardIndex: number,
-  startedAtMonotonicMs: number,
-): CardAttempt {
-  return {
-    ...reviewCard,
-    id: createUuid(),
-    cardIndex,
-    startedAtMonotonicMs,
-    hintsUsed: 0,
-    typedText: '',
-    isRevealed: false,
-    isRestored: false,
-    response: null,
-  };
-}
+export type ReviewStore = StoreApi<ReviewState>;
 
 export function createReviewStore(
   services: Services,
   { mode, cardIds }: ReviewOptions,
   getLanguage: () => Language,
-): StoreApi<ReviewState> {
+): ReviewStore {
   const { clock } = services;
   let isStepRunning = false;
 
-  /** Returns the state that shows the first reviewable card from `startIndex`, or ends the review. */
-  async function loadCardFrom(startIndex: number): Promise<Partial<ReviewState>> {
-    const hasQuota = mode === 'ungraded' || (await getQuota(services)).remainingCardCount > 0;
+  /** Finds the first reviewable card from `startIndex`, if the quota has `minQuota` cards left. */
+  async function findAttempt(startIndex: number, minQuota = 1): Promise<CardAttempt | null> {
+    const hasQuota =
+      mode === 'ungraded' || (await getQuota(services)).remainingCardCount >= minQuota;
     for (let cardIndex = startIndex; hasQuota && cardIndex < cardIds.length; cardIndex += 1) {
       const reviewCard = await findReviewCard(services, cardIds[cardIndex], getLanguage());
       if (reviewCard) {
-        return { attempt: createAttempt(reviewCard, cardIndex, clock.getMonotonicMs()) };
+        return createAttempt(reviewCard, cardIndex, clock.getMonotonicMs());
       }
     }
-    return { isFinished: true };
-  }
-
-  async function saveGrade(
-    attempt: CardAttempt,
-    grade: Grade,
-    logMode: ReviewMode,
-  ): Promise<GradedAttempt> {
-    const log = await recordAnswer(services, {
-      id: attempt.id,
-      cardId: attempt.card.id,
-      grade,
-      mode: logMode,
-      correct: attempt.response?.isCorrect ?? null,
-      hintsUsed: attempt.hintsUsed,
-      msTaken: clock.getMonotonicMs() - attempt.startedAtMonotonicMs,
-    });
-    const { dueAt } = getNextSchedule(attempt.cardState, log.grade, log.localDate);
-    return { attempt, log, dueAt };
+    return null;
   }
 
   return createStore<ReviewState>((set, get) => {
@@ -116,12 +74,21 @@ export function createReviewStore(
       }
       isStepRunning = true;
       try {
-        set({ retryFailedStep: null, ...(await step()) });
+        set({ retryFailedStep: null, nextAttempt: null, ...(await step()) });
       } catch {
         set({ retryFailedStep: () => runStep(step) });
       } finally {
         isStepRunning = false;
       }
+    }
+
+    /** Returns the state that shows the next reviewable card, or ends the review. */
+    async function loadNextCard(): Promise<Partial<ReviewState>> {
+      const { attempt, nextAttempt } = get();
+      const newAttempt = nextAttempt ?? (await findAttempt(attempt ? attempt.cardIndex + 1 : 0));
+      return newAttempt
+        ? { attempt: { ...newAttempt, startedAtMonotonicMs: clock.getMonotonicMs() } }
+        : { isFinished: true };
     }
 
     function updateUnrevealedAttempt(
@@ -135,14 +102,23 @@ export function createReviewStore(
 
     return {
       attempt: null,
+      nextAttempt: null,
       gradedAttempts: [],
       isFinished: false,
       isClosedEarly: false,
       retryFailedStep: null,
 
-      showNextCard() {
+      showNextCard: () => runStep(loadNextCard),
+
+      async prefetchNextCard() {
         const { attempt } = get();
-        return runStep(() => loadCardFrom(attempt ? attempt.cardIndex + 1 : 0));
+        if (attempt) {
+          // The open card uses the quota too. After a failure, `loadNextCard` reads and reports it.
+          const nextAttempt = await findAttempt(attempt.cardIndex + 1, 2).catch(() => null);
+          if (get().attempt?.card === attempt.card) {
+            set({ nextAttempt });
+          }
+        }
       },
 
       async refreshCard() {
@@ -150,11 +126,12 @@ export function createReviewStore(
         if (attempt === null) {
           await showNextCard();
         } else if (!isFinished) {
+          set({ nextAttempt: null });
           await runStep(async () => {
             const reviewCard = await findReviewCard(services, attempt.card.id, getLanguage());
             return reviewCard
               ? { attempt: { ...(get().attempt ?? attempt), ...reviewCard }, retryFailedStep }
-              : loadCardFrom(attempt.cardIndex + 1);
+              : loadNextCard();
           });
         }
       },
@@ -172,8 +149,8 @@ export function createReviewStore(
         const { attempt, gradedAttempts, isFinished } = get();
         if (attempt?.isRevealed && !isFinished && mode !== 'ungraded') {
           await runStep(async () => {
-            const gradedAttempt = await saveGrade(attempt, grade, mode);
-            const nextState = await loadCardFrom(attempt.cardIndex + 1);
+            const gradedAttempt = await saveGrade(services, attempt, grade, mode);
+            const nextState = await loadNextCard();
             return { ...nextState, gradedAttempts: [...gradedAttempts, gradedAttempt] };
           });
         }
@@ -185,18 +162,15 @@ export function createReviewStore(
         if (latest) {
           await runStep(async () => {
             await setLogFlag(services, [latest.log], 'isVoided');
-            // The card returns revealed, with its hints, so that undo cannot lift the grade cap.
-            const startedAtMonotonicMs = clock.getMonotonicMs() - latest.log.msTaken;
+            const reviewCard = await findReviewCard(services, latest.log.cardId, getLanguage());
             return {
-              attempt: {
-                ...latest.attempt,
-                id: createUuid(),
-                startedAtMonotonicMs,
-                isRestored: true,
-              },
               gradedAttempts: gradedAttempts.slice(0, -1),
-              isFinished: false,
-              isClosedEarly: false,
+              // A card that was suspended or deleted since its grade does not return.
+              ...(reviewCard && {
+                attempt: restoreAttempt(reviewCard, latest, clock.getMonotonicMs()),
+                isFinished: false,
+                isClosedEarly: false,
+              }),
             };
           });
         }

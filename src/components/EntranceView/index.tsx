@@ -24,8 +24,11 @@ const ENTRANCES = {
 
 const REDUCED_ENTRANCE = { ...ENTRANCES.fade, animationDuration: MOTION.reducedDurationMs };
 
+export type Entrance = keyof typeof ENTRANCES;
+
 interface EntranceViewProps extends ViewProps {
-  entrance?: keyof typeof ENTRANCES;
+  /** Plays on mount and whenever it changes. */
+  entrance?: Entrance | null;
 }
 
 export function EntranceView({
@@ -33,7 +36,8 @@ export function EntranceView({
   style,
   ...viewProps
 }: EntranceViewProps): ReactElement {
-  const animation = useReducedMotion() ? REDUCED_ENTRANCE : ENTRANCES[entrance];
+  const isMotionReduced = useReducedMotion();
+  const animation = entrance && (isMotionReduced ? REDUCED_ENTRANCE : ENTRANCES[entrance]);
   return <Animated.View style={[style, styles.easing, animation]} {...viewProps} />;
 }
 

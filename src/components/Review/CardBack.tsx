@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import type { CardAttempt } from '../../store/reviewStore';
+import type { CardAttempt } from '../../store/cardAttempt';
 import { useAppTheme } from '../../theme/theme';
 import type { TextVariant } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -23,12 +23,15 @@ function selectAnswerVariant(answer: string, isShortWindow: boolean): TextVarian
   return answer.length <= 110 && !isShortWindow ? 'title' : 'heading';
 }
 
-export function CardBack({ attempt }: { attempt: CardAttempt }): ReactElement {
+export function CardBack({
+  card,
+  note,
+  response,
+}: Pick<CardAttempt, 'card' | 'note' | 'response'>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const isShortWindow = useIsShortWindow();
-  const { card, note, response } = attempt;
   const { theoryId } = card;
   return (
     <>

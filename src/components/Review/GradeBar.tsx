@@ -14,7 +14,7 @@ import {
 } from '../../domain/scheduler';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useToday } from '../../store/learnerStore';
-import type { CardAttempt } from '../../store/reviewStore';
+import type { CardAttempt } from '../../store/cardAttempt';
 import { GRADE_APPEARANCE } from '../../theme/gradeAppearance';
 import { layout } from '../../theme/layout';
 import { createStyleHook, useAppTheme } from '../../theme/theme';
@@ -27,12 +27,11 @@ const MIN_REGULAR_HEIGHT = 640;
 // In a narrower window the longest label does not fit a quarter of the row.
 const MIN_EQUAL_COLUMNS_WIDTH = 360;
 
-interface GradeBarProps {
-  attempt: CardAttempt;
+interface GradeBarProps extends Pick<CardAttempt, 'cardState' | 'hintsUsed' | 'response'> {
   onGrade: (grade: Grade) => void;
 }
 
-export function GradeBar({ attempt, onGrade }: GradeBarProps): ReactElement {
+export function GradeBar({ cardState, hintsUsed, response, onGrade }: GradeBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors, tones } = useAppTheme();
@@ -42,7 +41,6 @@ export function GradeBar({ attempt, onGrade }: GradeBarProps): ReactElement {
   const rowButtonStyle =
     width >= MIN_EQUAL_COLUMNS_WIDTH ? styles.regularButton : styles.narrowButton;
   const isHeadingShown = height >= MIN_REGULAR_HEIGHT && !isCompact;
-  const { cardState, hintsUsed, response } = attempt;
   const isMissed = response?.isCorrect === false;
   const note = [
     hintsUsed > 0 && t('review.perfectDisabled'),

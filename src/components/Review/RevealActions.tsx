@@ -2,20 +2,24 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { checkTypedAnswer, type CardResponse } from '../../domain/cardResponse';
-import type { CardAttempt } from '../../store/reviewStore';
+import type { CardAttempt } from '../../store/cardAttempt';
 import { AppText } from '../AppText';
 import type { ButtonProps } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 
-interface RevealActionsProps {
-  attempt: CardAttempt;
+interface RevealActionsProps extends Pick<CardAttempt, 'card' | 'hintsUsed' | 'typedText'> {
   onShowHint: () => void;
   onReveal: (response: CardResponse | null) => void;
 }
 
-export function RevealActions({ attempt, onShowHint, onReveal }: RevealActionsProps): ReactElement {
+export function RevealActions({
+  card,
+  hintsUsed,
+  typedText,
+  onShowHint,
+  onReveal,
+}: RevealActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { card, hintsUsed, typedText } = attempt;
   const hintButton: ButtonProps = {
     icon: Lightbulb,
     label: t(hintsUsed === 0 ? 'review.hint' : 'review.nextHint'),

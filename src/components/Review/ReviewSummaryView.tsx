@@ -3,13 +3,14 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { FREE_CARDS_PER_DAY } from '../../domain/quota';
 import { summarizeReview } from '../../domain/reviewSummary';
 import { useHomeSummaryPrefetch } from '../../hooks/queries/useHomeSummary';
 import { useStreakDays } from '../../hooks/queries/useStreakDays';
 import { describeReviewEffort } from '../../i18n/descriptions';
 import { useQuota, useToday } from '../../store/learnerStore';
-import type { ReviewOptions, ReviewState } from '../../store/reviewStore';
+import type { ReviewOptions, ReviewStore } from '../../store/reviewStore';
 import { AppText } from '../AppText';
 import { Artwork } from '../Artwork';
 import { Button } from '../Button';
@@ -23,11 +24,12 @@ import { DueGroupList } from './DueGroupList';
 import { GradeDistribution } from './GradeDistribution';
 
 interface ReviewSummaryViewProps {
-  review: ReviewState;
+  store: ReviewStore;
   onDone: () => void;
 }
 
-export function ReviewSummaryView({ review, onDone }: ReviewSummaryViewProps): ReactElement {
+export function ReviewSummaryView({ store, onDone }: ReviewSummaryViewProps): ReactElement {
+  const review = useStore(store);
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { remainingCardCount } = useQuota();

@@ -1,35 +1,32 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { ReviewStore } from '../../store/reviewStore';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { ProgressBar } from '../ProgressBar';
 import { AppBar } from '../Screen';
 
 interface SessionBarProps {
-  cardIndex: number;
+  store: ReviewStore;
   cardCount: number;
-  canUndo: boolean;
-  onUndo: () => void;
-  onClose: () => void;
 }
 
-export function SessionBar({
-  cardIndex,
+const SessionBarContent = memo(function SessionBarContentView({
+  store,
   cardCount,
+  cardIndex,
   canUndo,
-  onUndo,
-  onClose,
-}: SessionBarProps): ReactElement {
+}: SessionBarProps & { cardIndex: number; canUndo: boolean }): ReactElement {
   const { t } = useTranslation();
+  const { finishReview, undoGrade } = store.getState();
+  const undoButton = (
+    <IconButton icon={Undo2} label={t('review.undo')} isDisabled={!canUndo} onPress={undoGrade} />
+  );
   return (
-    <AppBar
-      onClose={onClose}
-      trailing={
-        <IconButton icon={Undo2} label={t('review.undo')} isDisabled={!canUndo} onPress={onUndo} />
-      }
-    >
+    <AppBar onClose={finishReview} trailing={undoButton}>
       <View
         accessible
         role="progressbar"
@@ -43,6 +40,20 @@ export function SessionBar({
         <ProgressBar ratio={cardIndex / cardCount} />
       </View>
     </AppBar>
+  );
+});
+
+/** Updates just after the card does, so that it does not delay the card. */
+export function SessionBar({ store, cardCount }: SessionBarProps): ReactElement {
+  const cardIndex = useDeferredValue(useStore(store, state => state.attempt?.cardIndex ?? 0));
+  const canUndo = useDeferredValue(useStore(store, state => state.gradedAttempts.length > 0));
+  return (
+    <SessionBarContent
+      store={store}
+      cardCount={cardCount}
+      cardIndex={cardIndex}
+      canUndo={canUndo}
+    />
   );
 }
 

@@ -8,7 +8,7 @@ import { layout } from '../../theme/layout';
 import { SIZES } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-import { ScreenContext } from './screenContext';
+import { ScrollStateContext } from './screenContext';
 
 interface AppBarProps {
   title?: string;
@@ -58,7 +58,7 @@ export function LargeAppBar({
   title: string;
   trailing?: ReactNode;
 }): ReactElement {
-  const { isScrolled } = useContext(ScreenContext);
+  const { isScrolled } = useContext(ScrollStateContext);
   return (
     <View style={[styles.bar, layout.spreadRow, styles.largeBar]}>
       <AppText role="heading" variant={isScrolled ? 'heading' : 'titleLarge'}>

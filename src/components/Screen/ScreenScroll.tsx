@@ -8,19 +8,20 @@ import {
 } from 'react-native';
 import { layout } from '../../theme/layout';
 import { SPACING } from '../../theme/tokens';
-import { ScreenContext } from './screenContext';
+import { ContentPaddingContext, ScrollStateContext } from './screenContext';
 
 const SCROLLED_OFFSET = 24;
 
 function useScreenScrollProps(
   contentStyle: ScrollViewProps['contentContainerStyle'],
 ): ScrollViewProps {
-  const { contentBottomPadding, setIsScrolled } = useContext(ScreenContext);
+  const { setIsScrolled } = useContext(ScrollStateContext);
+  const paddingBottom = useContext(ContentPaddingContext);
   return {
     keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 100,
     onScroll: event => setIsScrolled(event.nativeEvent.contentOffset.y > SCROLLED_OFFSET),
-    contentContainerStyle: [styles.content, { paddingBottom: contentBottomPadding }, contentStyle],
+    contentContainerStyle: [styles.content, { paddingBottom }, contentStyle],
   };
 }
 

@@ -1,14 +1,14 @@
 import { createContext } from 'react';
 
-interface ScreenContextValue {
-  /** The padding that keeps the end of the scrolling content clear of the bottom bars. */
-  contentBottomPadding: number;
+interface ScrollState {
   isScrolled: boolean;
   setIsScrolled: (isScrolled: boolean) => void;
 }
 
-export const ScreenContext = createContext<ScreenContextValue>({
-  contentBottomPadding: 0,
+export const ScrollStateContext = createContext<ScrollState>({
   isScrolled: false,
   setIsScrolled: () => {},
 });
+
+/** The padding that keeps the end of the scrolling content clear of the bottom bars. */
+export const ContentPaddingContext = createContext(0);

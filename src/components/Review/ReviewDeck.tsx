@@ -1,0 +1,90 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import type { CardAttempt } from '../../store/cardAttempt';
+import { useLearnerStore } from '../../store/learnerStore';
+import type { ReviewStore } from '../../store/reviewStore';
+import { ErrorView } from '../ErrorView';
+import { LoadingPlaceholder, PlaceholderCard } from '../LoadingPlaceholder';
+import { ScreenScroll } from '../Screen';
+import { AnswerSide } from './AnswerSide';
+import { QuestionSide } from './QuestionSide';
+import { SideLayer } from './SideLayer';
+
+function useNextCardPrefetch(store: ReviewStore, attempt: CardAttempt | null): void {
+  const remainingCardCount = useLearnerStore(state => state.quota.remainingCardCount);
+  useEffect(() => {
+    // The timer lets the open card appear first.
+    const timeoutId = setTimeout(store.getState().prefetchNextCard, 0);
+    return () => clearTimeout(timeoutId);
+  }, [store, attempt?.card, remainingCardCount]);
+}
+
+function useSideAnnouncement(attempt: CardAttempt | null): void {
+  const announcement = attempt?.isRevealed ? attempt.card.answer : attempt?.card.prompt;
+  useEffect(() => {
+    if (announcement !== undefined) {
+      Keyboard.dismiss();
+      AccessibilityInfo.announceForAccessibility(announcement);
+    }
+  }, [attempt?.id, announcement]);
+}
+
+interface ReviewDeckProps {
+  store: ReviewStore;
+  isGraded: boolean;
+}
+
+/** Shows one side of the open card, and prepares the side that the next tap will show. */
+export function ReviewDeck({ store, isGraded }: ReviewDeckProps): ReactElement {
+  const { attempt, nextAttempt, retryFailedStep } = useStore(store);
+  useNextCardPrefetch(store, attempt);
+  useSideAnnouncement(attempt);
+
+  if (attempt === null) {
+    return retryFailedStep ? (
+      <ScreenScroll>
+        <ErrorView onRetry={retryFailedStep} />
+      </ScreenScroll>
+    ) : (
+      <LoadingPlaceholder>
+        <ScreenScroll>
+          <PlaceholderCard bodyHeight={440} />
+        </ScreenScroll>
+      </LoadingPlaceholder>
+    );
+  }
+
+  const { isRevealed } = attempt;
+  const question = isRevealed ? nextAttempt : attempt;
+  return (
+    <>
+      <SideLayer isVisible={!isRevealed} entrance="fromRight">
+        {question && (
+          <QuestionSide
+            key={question.id}
+            store={store}
+            card={question.card}
+            cardState={question.cardState}
+            hintsUsed={question.hintsUsed}
+            typedText={question.typedText}
+            onRetry={isRevealed ? null : retryFailedStep}
+          />
+        )}
+      </SideLayer>
+      <SideLayer isVisible={isRevealed} entrance={attempt.isRestored ? 'fromLeft' : 'fade'}>
+        <AnswerSide
+          key={attempt.id}
+          store={store}
+          card={attempt.card}
+          cardState={attempt.cardState}
+          note={attempt.note}
+          hintsUsed={attempt.hintsUsed}
+          response={attempt.response}
+          isGraded={isGraded}
+          onRetry={isRevealed ? retryFailedStep : null}
+        />
+      </SideLayer>
+    </>
+  );
+}
