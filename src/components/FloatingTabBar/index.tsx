@@ -6,7 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { layout } from '../../theme/layout';
 import { createStyleHook, useAppTheme } from '../../theme/theme';
@@ -43,7 +43,8 @@ const TabButton = memo(function TabButtonView({
   const { icon: Icon, labelKey } = TABS[name];
   return (
     <Touchable
-      role="tab"
+      // iOS has no trait for the tab role.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={t(labelKey)}
       aria-selected={isSelected}
       onPress={() => onSelect(name)}

@@ -74,7 +74,7 @@ export function CardRow({ card, subtitle }: CardRowProps): ReactElement {
           ) : null}
         </View>
         {card.isBookmarked && (
-          <View role="img" aria-label={t('library.filters.bookmarked')}>
+          <View collapsable={false} role="img" aria-label={t('library.filters.bookmarked')}>
             <Bookmark size={14} color={colors.textMuted} fill={colors.textMuted} />
           </View>
         )}

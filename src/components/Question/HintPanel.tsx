@@ -1,7 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { createStyleHook, useAppTheme } from '../../theme/theme';
 import { RADII } from '../../theme/tokens';
@@ -17,11 +17,17 @@ export function HintPanel({ hints, hintsUsed }: HintPanelProps): ReactElement | 
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const latestHint = hints[hintsUsed - 1];
+  useEffect(() => {
+    if (latestHint) {
+      AccessibilityInfo.announceForAccessibility(latestHint);
+    }
+  }, [latestHint]);
   if (hintsUsed === 0) {
     return null;
   }
   return (
-    <EntranceView aria-live="polite" style={styles.panel}>
+    <EntranceView style={styles.panel}>
       <View style={styles.header}>
         <Lightbulb size={16} color={colors.textOnAccentSubtle} />
         <AppText variant="footnote" weight="bold" color="textOnAccentSubtle" style={layout.fill}>
