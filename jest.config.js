@@ -13,6 +13,11 @@ const UNTRANSPILED_PACKAGES = [
   'dom[a-z-]+',
 ];
 
+const serverConfig = {
+  globalSetup: '<rootDir>/__tests__/support/startServer.ts',
+  globalTeardown: '<rootDir>/__tests__/support/stopServer.ts',
+};
+
 const sharedConfig = {
   transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
@@ -35,13 +40,13 @@ module.exports = {
     },
     {
       ...sharedConfig,
+      ...serverConfig,
       displayName: 'with-server',
       testMatch: ['<rootDir>/__tests__/integration/**/*.test.ts'],
-      globalSetup: '<rootDir>/__tests__/support/startServer.ts',
-      globalTeardown: '<rootDir>/__tests__/support/stopServer.ts',
     },
     {
       ...sharedConfig,
+      ...serverConfig,
       displayName: 'screens',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',

@@ -4,7 +4,7 @@ import { renderAsync } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import licenseNotices from '../../src/assets/licenses/notices.json';
 import { AppearanceProvider } from '../../src/components/AppearanceProvider';
-import { createLocalQueryOptions } from '../../src/hooks/queries/useLocalQuery';
+import { createLocalQueryKey } from '../../src/hooks/queries/useLocalQuery';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { MainTabs } from '../../src/navigation/MainTabs';
 import { RootStack } from '../../src/navigation/RootStack';
@@ -19,9 +19,7 @@ export async function renderRoute(services, name, params) {
   const route = isTab ? { name: 'MainTabs', params: { screen: name } } : { name, params };
   const queryClient = new QueryClient();
   // Jest cannot run the dynamic import that loads the notices.
-  await queryClient.prefetchQuery(
-    createLocalQueryOptions(['en', 'licenseNotices'], async () => licenseNotices),
-  );
+  queryClient.setQueryData(createLocalQueryKey(['licenseNotices'], 'en'), licenseNotices);
   await refreshLearnerStore(services);
   await renderAsync(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>

@@ -1,25 +1,23 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { listDailyCardIds } from '../services/reviewQueue';
-import { createLocalQueryOptions } from './queries/useLocalQuery';
+import { createLocalQueryKey, useLocalQueryOptions } from './queries/useLocalQuery';
 import { usePrefetch } from './queries/usePrefetch';
-import { useServices } from './useServices';
+import { useLanguage } from './useLanguage';
 import { useStartReview } from './useStartReview';
+
+const QUERY_KEY = ['dailyCardIds'];
 
 /** Returns a function that starts today's review, whose queue is built ahead of the tap. */
 export function useStartDailyReview(): () => void {
-  const services = useServices();
   const queryClient = useQueryClient();
+  const language = useLanguage();
   const startReview = useStartReview();
-  const queueQuery = useMemo(
-    () => createLocalQueryOptions(['dailyCardIds'], () => listDailyCardIds(services)),
-    [services],
-  );
-  usePrefetch(queueQuery);
+  usePrefetch(useLocalQueryOptions(QUERY_KEY, listDailyCardIds));
 
   return useCallback(() => {
-    const prefetch = queryClient.getQueryState<string[]>(queueQuery.queryKey);
+    const prefetch = queryClient.getQueryState<string[]>(createLocalQueryKey(QUERY_KEY, language));
     const cardIds = prefetch?.isInvalidated ? undefined : prefetch?.data;
-    startReview({ mode: 'review', listCardIds: () => cardIds ?? listDailyCardIds(services) });
-  }, [services, queryClient, queueQuery, startReview]);
+    startReview({ mode: 'review', listCardIds: services => cardIds ?? listDailyCardIds(services) });
+  }, [queryClient, language, startReview]);
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewMode } from '../domain/reviewLog';
 import { getQuota } from '../services/quota';
 import type { Services } from '../services/services';
 import { showSnackbar } from '../store/snackbarStore';
-import { useLocalMutation } from './queries/useLocalMutation';
+import { useServices } from './useServices';
 
 export interface ReviewRequest {
   mode: ReviewMode;
@@ -13,20 +14,28 @@ export interface ReviewRequest {
 
 /** Returns a function that opens a review cut to the remaining quota, or else the paywall. */
 export function useStartReview(): (request: ReviewRequest) => void {
+  const services = useServices();
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { mutate } = useLocalMutation(async (services, { mode, listCardIds }: ReviewRequest) => {
-    const { remainingCardCount } = await getQuota(services);
-    if (remainingCardCount === 0) {
-      navigation.navigate('Paywall', { reason: 'cardQuota' });
-      return;
-    }
-    const cardIds = (await listCardIds(services)).slice(0, remainingCardCount);
-    if (cardIds.length === 0) {
-      showSnackbar(t('review.noCards'));
-      return;
-    }
-    navigation.navigate('Review', { mode, cardIds });
-  });
-  return mutate;
+  // A mutation's status changes would render the calling screen twice before the review opens.
+  return useCallback(
+    async ({ mode, listCardIds }) => {
+      try {
+        const { remainingCardCount } = await getQuota(services);
+        if (remainingCardCount === 0) {
+          navigation.navigate('Paywall', { reason: 'cardQuota' });
+          return;
+        }
+        const cardIds = (await listCardIds(services)).slice(0, remainingCardCount);
+        if (cardIds.length === 0) {
+          showSnackbar(t('review.noCards'));
+          return;
+        }
+        navigation.navigate('Review', { mode, cardIds });
+      } catch {
+        showSnackbar(t('common.actionFailed'), 'error');
+      }
+    },
+    [services, navigation, t],
+  );
 }

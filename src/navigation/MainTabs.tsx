@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { FloatingTabBar } from '../components/FloatingTabBar';
 import { useStudyPlan } from '../hooks/queries/useStudyPlan';
 import { useCatalogSync } from '../hooks/useCatalogSync';
@@ -10,7 +10,21 @@ import { LIBRARY_TABS } from './libraryScreens';
 import { SETTINGS_TABS } from './settingsScreens';
 import { STATS_TABS } from './statsScreens';
 
-function MainTabsLayout({ children }: PropsWithChildren): ReactNode {
+const PRELOADED_TABS = ['Library', 'Stats'];
+// Lets Home appear first.
+const PRELOAD_DELAY_MS = 200;
+
+interface MainTabsLayoutProps {
+  preloadTab: (name: string) => void;
+  children: ReactNode;
+}
+
+function MainTabsLayout({ preloadTab, children }: MainTabsLayoutProps): ReactNode {
+  useEffect(() => {
+    const preloadTabs = (): void => PRELOADED_TABS.forEach(name => preloadTab(name));
+    const timeoutId = setTimeout(preloadTabs, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [preloadTab]);
   useCatalogSync();
   useEntitlementRefresh();
   // Home's queue follows the cached plan.
@@ -19,7 +33,9 @@ function MainTabsLayout({ children }: PropsWithChildren): ReactNode {
 }
 
 export const MainTabs = createBottomTabNavigator({
-  layout: ({ children }) => <MainTabsLayout>{children}</MainTabsLayout>,
+  layout: ({ navigation, children }) => (
+    <MainTabsLayout preloadTab={navigation.preload}>{children}</MainTabsLayout>
+  ),
   tabBar: tabBarProps => <FloatingTabBar {...tabBarProps} />,
   screenOptions: { headerShown: false },
   screens: { Home: HomeScreen, ...LIBRARY_TABS, ...STATS_TABS, ...GROUP_TABS, ...SETTINGS_TABS },

@@ -1,9 +1,13 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
-import { MOTION } from '../../theme/tokens';
+import { useHasBeenFocused } from '../../hooks/useHasBeenFocused';
+import { MOTION, SPACING } from '../../theme/tokens';
 import { EntranceView } from '../EntranceView';
+
+// The screen's padding, and a SurfaceCard's padding and border, on both sides.
+const CARD_CONTENT_MARGIN = 2 * (SPACING.screenPadding + SPACING.cardPadding + 1);
 
 interface ChartCanvasProps {
   height: number;
@@ -12,20 +16,20 @@ interface ChartCanvasProps {
   children: (width: number) => ReactNode;
 }
 
-/** Measures the available width, then draws its layers on top of each other. */
+/** Draws its layers on top of each other, at the width of a card until it has been measured. */
 export function ChartCanvas({ height, description, children }: ChartCanvasProps): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(useWindowDimensions().width - CARD_CONTENT_MARGIN);
   const isImage = description !== undefined;
   return (
     <View
       accessible={isImage}
       role={isImage ? 'img' : undefined}
       aria-label={description}
-      // A hidden screen reports a width of 0, which would restart the entrance on return.
+      // A hidden screen reports a width of 0.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       style={{ height }}
     >
-      {width > 0 && children(width)}
+      {children(width)}
     </View>
   );
 }
@@ -45,12 +49,19 @@ export function AnimatedChartLayer({
   baselineY,
   children,
 }: PropsWithChildren<{ baselineY: number }>): ReactElement {
+  const isDisplayed = useHasBeenFocused();
   const layer = <ChartLayer>{children}</ChartLayer>;
   return useReducedMotion() ? (
-    <EntranceView style={StyleSheet.absoluteFill}>{layer}</EntranceView>
+    <EntranceView entrance={isDisplayed ? 'fade' : null} style={StyleSheet.absoluteFill}>
+      {layer}
+    </EntranceView>
   ) : (
     <Animated.View
-      style={[StyleSheet.absoluteFill, styles.entrance, { transformOrigin: `50% ${baselineY}px` }]}
+      style={[
+        StyleSheet.absoluteFill,
+        isDisplayed && styles.entrance,
+        { transformOrigin: `50% ${baselineY}px` },
+      ]}
     >
       {layer}
     </Animated.View>

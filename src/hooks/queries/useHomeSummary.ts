@@ -1,26 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { getHomeSummary, type HomeSummary } from '../../services/homeSummary';
-import { useLanguage } from '../useLanguage';
-import { useServices } from '../useServices';
-import { createLocalQueryOptions, useLocalQuery } from './useLocalQuery';
+import { useLocalQueryOptions } from './useLocalQuery';
 import { usePrefetch } from './usePrefetch';
+import { useTabQuery } from './useTabQuery';
 
-const QUERY_NAME = 'homeSummary';
+const QUERY_KEY = ['homeSummary'];
 
 export function useHomeSummary(): UseQueryResult<HomeSummary> {
-  return useLocalQuery([QUERY_NAME], getHomeSummary);
+  return useTabQuery(QUERY_KEY, getHomeSummary);
 }
 
 /** Reads the summary ahead of a return to Home, so that Home never shows the previous counts. */
 export function useHomeSummaryPrefetch(): void {
-  const services = useServices();
-  const language = useLanguage();
-  usePrefetch(
-    useMemo(
-      () =>
-        createLocalQueryOptions([language, QUERY_NAME], () => getHomeSummary(services, language)),
-      [services, language],
-    ),
-  );
+  usePrefetch(useLocalQueryOptions(QUERY_KEY, getHomeSummary));
 }

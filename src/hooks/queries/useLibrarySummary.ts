@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { getLibrarySummary, type LibrarySummary } from '../../services/library';
-import { useLocalQuery } from './useLocalQuery';
+import { useTabQuery } from './useTabQuery';
 
 export function useLibrarySummary(): UseQueryResult<LibrarySummary> {
-  return useLocalQuery(['librarySummary'], getLibrarySummary);
+  return useTabQuery(['librarySummary'], getLibrarySummary);
 }

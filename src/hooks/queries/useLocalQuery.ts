@@ -1,12 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   useQuery,
+  useQueryClient,
   type QueryClient,
   type QueryKey,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import type { Language } from '../../domain/catalog';
 import type { Services } from '../../services/services';
 import { useLanguage } from '../useLanguage';
@@ -14,19 +16,31 @@ import { useServices } from '../useServices';
 
 const LOCAL_QUERY_KEY = 'local';
 
+export type LocalLoader<Data> = (services: Services, language: Language) => Promise<Data>;
+
+export interface LocalQuerySettings {
+  keepsPreviousData?: boolean;
+}
+
 export async function invalidateLocalQueries(queryClient: QueryClient): Promise<void> {
   // A read that started before the change would otherwise finish and be cached as fresh.
   await queryClient.cancelQueries({ queryKey: [LOCAL_QUERY_KEY] });
   await queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY] });
 }
 
-export function createLocalQueryOptions<Data>(
+export function createLocalQueryKey(queryKey: QueryKey, language: Language): QueryKey {
+  return [LOCAL_QUERY_KEY, language, ...queryKey];
+}
+
+export function useLocalQueryOptions<Data>(
   queryKey: QueryKey,
-  loadData: () => Promise<Data>,
+  loadData: LocalLoader<Data>,
 ): UseQueryOptions<Data> {
+  const services = useServices();
+  const language = useLanguage();
   return {
-    queryKey: [LOCAL_QUERY_KEY, ...queryKey],
-    queryFn: loadData,
+    queryKey: createLocalQueryKey(queryKey, language),
+    queryFn: () => loadData(services, language),
     networkMode: 'always',
     staleTime: Infinity,
     retry: false,
@@ -39,14 +53,18 @@ export function createLocalQueryOptions<Data>(
  */
 export function useLocalQuery<Data>(
   queryKey: QueryKey,
-  loadData: (services: Services, language: Language) => Promise<Data>,
-  options: { keepsPreviousData?: boolean } = {},
+  loadData: LocalLoader<Data>,
+  settings: LocalQuerySettings = {},
 ): UseQueryResult<Data> {
-  const services = useServices();
-  const language = useLanguage();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const options = useLocalQueryOptions(queryKey, loadData);
+  // Unlike `useIsFocused`, a listener does not render the screen again when its focus changes.
+  const readIfStale = useEffectEvent(() => queryClient.prefetchQuery(options));
+  useEffect(() => navigation.addListener('focus', () => readIfStale()), [navigation]);
   return useQuery({
-    ...createLocalQueryOptions([language, ...queryKey], () => loadData(services, language)),
-    placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
-    subscribed: useIsFocused(),
+    ...options,
+    placeholderData: settings.keepsPreviousData ? keepPreviousData : undefined,
+    enabled: () => navigation.isFocused(),
   });
 }

@@ -1,17 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useDelayedFocusEffect, type ScreenNavigation } from '../useDelayedFocusEffect';
 
-// Lets the screen's own queries finish first.
-const PREFETCH_DELAY_MS = 200;
-
-/** Runs `query`, which must be memoized, shortly after the screen gains focus. */
-export function usePrefetch<Data>(query: UseQueryOptions<Data>): void {
+/** Runs `query` shortly after a screen gains focus: that of `navigation`, or else the caller's. */
+export function usePrefetch<Data>(
+  query: UseQueryOptions<Data>,
+  navigation?: ScreenNavigation,
+): void {
   const queryClient = useQueryClient();
-  useFocusEffect(
-    useCallback(() => {
-      const timeoutId = setTimeout(() => queryClient.prefetchQuery(query), PREFETCH_DELAY_MS);
-      return () => clearTimeout(timeoutId);
-    }, [queryClient, query]),
-  );
+  const ownNavigation = useNavigation<ScreenNavigation>();
+  useDelayedFocusEffect(navigation ?? ownNavigation, () => queryClient.prefetchQuery(query));
 }

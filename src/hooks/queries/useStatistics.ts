@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { PeriodUnit } from '../../domain/period';
 import { getStatistics, type Statistics } from '../../services/statistics';
-import { useLocalQuery } from './useLocalQuery';
+import { useTabQuery } from './useTabQuery';
 
 export function useStatistics(unit: PeriodUnit, offset: number): UseQueryResult<Statistics> {
-  return useLocalQuery(
+  return useTabQuery(
     ['statistics', unit, offset],
     services => getStatistics(services, unit, offset),
     {

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import Play from 'lucide-react-native/icons/play';
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '../../components/DeferredContent';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -17,6 +18,7 @@ import { TimeOfDayCard } from '../../components/Stats/TimeOfDayCard';
 import { WeaknessCard } from '../../components/Stats/WeaknessCard';
 import { PERIOD_UNITS, type PeriodUnit } from '../../domain/period';
 import { useStatistics } from '../../hooks/queries/useStatistics';
+import { useHasBeenFocused } from '../../hooks/useHasBeenFocused';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStartReview } from '../../hooks/useStartReview';
 import { listDailyCardIds } from '../../services/reviewQueue';
@@ -41,20 +43,17 @@ function EmptyStatsView(): ReactElement {
 }
 
 /** These cards start below the fold, so they render after the charts have been shown. */
-const LowerCards = memo(function LowerCardsView(props: {
-  statistics: Statistics;
-}): ReactElement | null {
-  const statistics = useDeferredValue<Statistics | null>(props.statistics, null);
+function LowerCards({ statistics }: { statistics: Statistics }): ReactNode {
   return (
-    statistics && (
-      <>
+    useHasBeenFocused() && (
+      <DeferredContent>
         <WeaknessCard weaknesses={statistics.weaknesses} />
         <TimeOfDayCard statistics={statistics} />
         <DueForecastCard dueForecast={statistics.dueForecast} />
-      </>
+      </DeferredContent>
     )
   );
-});
+}
 
 export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
