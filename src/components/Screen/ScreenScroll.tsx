@@ -41,7 +41,7 @@ export function ScreenScroll({
 export function ScreenList<Item>({
   contentContainerStyle,
   ...listProps
-}: FlatListProps<Item>): ReactElement {
+}: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactElement {
   return <FlatList {...useScreenScrollProps(contentContainerStyle)} {...listProps} />;
 }
 

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { FilterChips } from '../../components/Library/FilterChips';
 import { hasPracticeCards, PracticeButton } from '../../components/Library/PracticeButton';
 import { SearchField } from '../../components/Library/SearchField';
@@ -30,22 +31,23 @@ export function LibrarySearchScreen({ route }: LibrarySearchScreenProps): ReactE
       : { title: t('library.noMatchesTitle'), message: t('library.noMatchesMessage') };
   return (
     <ScreenContainer
-      header={<AppBar title={t(subjectId ? `common.subjects.${subjectId}` : 'library.search')} />}
+      header={
+        <>
+          <AppBar title={t(subjectId ? `common.subjects.${subjectId}` : 'library.search')} />
+          <View style={styles.controls}>
+            <SearchField query={query} autoFocus={!initialFilter} onChange={setQuery} />
+            <FilterChips selectedFilter={filter} onChange={setFilter} />
+          </View>
+        </>
+      }
       footer={
         filter !== 'all' &&
         hasPracticeCards(result) && <PracticeButton scope={result.scope} counts={result} />
       }
     >
-      <SearchResultList
-        search={search}
-        header={
-          <>
-            <SearchField query={query} autoFocus={!initialFilter} onChange={setQuery} />
-            <FilterChips selectedFilter={filter} onChange={setFilter} />
-          </>
-        }
-        emptyState={<StateView artwork="empty" {...emptyText} />}
-      />
+      <SearchResultList search={search} emptyState={<StateView artwork="empty" {...emptyText} />} />
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({ controls: { gap: 10, paddingVertical: 6 } });
