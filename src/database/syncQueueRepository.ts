@@ -120,6 +120,15 @@ export async function countChanges(
   return counts;
 }
 
+/** Unlike `countChanges`, it takes the same time however many rows wait. */
+export async function hasPendingChanges(database: Database): Promise<boolean> {
+  const rows = await database.selectRows(
+    `SELECT 1 AS isPending FROM review_logs ${PENDING_CLAUSE}
+    UNION ALL SELECT 1 FROM records ${PENDING_CLAUSE} LIMIT 1`,
+  );
+  return rows.length > 0;
+}
+
 /** An own card's id is unique, so its tombstone cannot match another account's record and stays. */
 export function buildTombstoneDeletion(): SqlStatement[] {
   return [{ sql: "DELETE FROM records WHERE value IS NULL AND kind <> 'ownCard'" }];

@@ -1,7 +1,7 @@
+import { hasPendingChanges } from '../../database/syncQueueRepository';
 import type { Unsubscribe } from '../../types/device';
 import { ApiError } from '../api/apiError';
 import type { Services } from '../services';
-import { getPendingChanges } from './syncStatus';
 
 // The answers given within this delay share one upload.
 const FLUSH_DELAY_MS = 5000;
@@ -44,8 +44,8 @@ export function startSyncScheduler(services: Services): Unsubscribe {
   // A run's own commits leave nothing pending, so they start no further run.
   function flushPendingChanges(): void {
     cancelTimer();
-    getPendingChanges(services).then(({ answerCount, recordCount }) => {
-      if (answerCount + recordCount > 0 && !sync.getState().isSyncing) {
+    hasPendingChanges(database).then(hasChanges => {
+      if (hasChanges && !sync.getState().isSyncing) {
         startRun();
       }
     }, logUnexpectedError);
