@@ -2,8 +2,8 @@ import { getCardState } from '../../src/database/cardStateRepository';
 import { getTotals } from '../../src/database/hourlyStatisticsRepository';
 import { listCardLogs } from '../../src/database/reviewLogRepository';
 import { getQuota } from '../../src/services/quota';
-import { setLogFlag } from '../../src/services/reviewLogs';
-import { answerChallenge, createTestServices, gradeCard } from '../support/services';
+import { recordAnswer, setLogFlag } from '../../src/services/reviewLogs';
+import { answerChallenge, createAnswer, createTestServices, gradeCard } from '../support/services';
 
 const CARD_ID = 'piaget-flash';
 let services;
@@ -130,5 +130,48 @@ describe('undo', () => {
     await setLogFlag(services, [log], 'isVoided');
 
     expect((await getQuota(services)).cardsUsed).toBe(0);
+  });
+});
+
+describe('recordAnswer with the logs that were read when the card was shown', () => {
+  let knownLogs;
+
+  const recordLapse = () => recordAnswer(services, createAnswer(CARD_ID, 'dontKnow'), knownLogs);
+
+  beforeEach(async () => {
+    await gradeCard(services, CARD_ID, 'dontKnow');
+    knownLogs = await listLogs();
+  });
+
+  it('does not read them again while they are current', async () => {
+    services.sqlConnection.failStatements('AS hintsUsed');
+
+    await recordLapse();
+
+    expect((await getState()).lapses).toBe(2);
+  });
+
+  it('replays a log that was added since', async () => {
+    await gradeCard(services, CARD_ID, 'dontKnow');
+
+    await recordLapse();
+
+    expect((await getState()).lapses).toBe(3);
+  });
+
+  it('omits a log that was voided since', async () => {
+    await setLogFlag(services, knownLogs, 'isVoided');
+
+    await recordLapse();
+
+    expect((await getState()).lapses).toBe(1);
+  });
+
+  it('keeps a weak mark that was set since', async () => {
+    await setLogFlag(services, knownLogs, 'isMarkedWeak');
+
+    await recordAnswer(services, createAnswer(CARD_ID, 'knewIt'), knownLogs);
+
+    expect((await getState()).isWeak).toBe(true);
   });
 });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import initSqlJs from 'sql.js';
 import { createStandIns } from '../../dev/standIns';
 import { createManualClock } from '../../dev/standIns/clock';
 import { createSqlJsConnection } from '../../dev/standIns/sqlConnection';
@@ -8,10 +7,20 @@ import { recordAnswer } from '../../src/services/reviewLogs';
 import { initializeServices } from '../../src/services/services';
 import { createCatalogSeed } from './catalog';
 
+// Node's own loader compiles SQLite once a worker. In Jest's sandbox it runs ten times slower.
+const requireModule = process.getBuiltinModule('node:module').createRequire(__filename);
+
+const openDatabases = [];
+afterAll(() => openDatabases.forEach(database => database.close()));
+
 /** Opens SQLite 3.8 in the `sqlite-3.8` Jest project, and the current SQLite elsewhere. */
 export async function openTestConnection() {
-  const sqlJs = globalThis.usesLegacySqlite ? require('sql.js-legacy') : await initSqlJs();
-  return createSqlJsConnection(new sqlJs.Database());
+  const sqlJs = globalThis.usesLegacySqlite
+    ? requireModule('sql.js-legacy')
+    : await requireModule('sql.js')();
+  const database = new sqlJs.Database();
+  openDatabases.push(database);
+  return createSqlJsConnection(database);
 }
 
 /**
@@ -35,8 +44,8 @@ export async function createTestServices(options = {}) {
   return initializeServices(await createTestPlatform(options));
 }
 
-export function gradeCard(services, cardId, gradeName, overrides = {}) {
-  return recordAnswer(services, {
+export function createAnswer(cardId, gradeName, overrides = {}) {
+  return {
     id: randomUUID(),
     cardId,
     grade: GRADE[gradeName],
@@ -45,7 +54,11 @@ export function gradeCard(services, cardId, gradeName, overrides = {}) {
     hintsUsed: 0,
     msTaken: 5000,
     ...overrides,
-  });
+  };
+}
+
+export function gradeCard(services, cardId, gradeName, overrides = {}) {
+  return recordAnswer(services, createAnswer(cardId, gradeName, overrides));
 }
 
 export function answerChallenge(services, cardId, correct, overrides = {}) {

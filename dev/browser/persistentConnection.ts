@@ -57,7 +57,7 @@ export async function openPersistentConnection(): Promise<PersistentConnection> 
   let isClosed = false;
 
   const scheduleCompaction = debounce(() => {
-    if (!isClosed && journalParameterCount > MAX_JOURNAL_PARAMETER_COUNT) {
+    if (!isClosed) {
       journalLength = 0;
       journalParameterCount = 0;
       replaceStoredDatabase(connection.exportDatabase());
@@ -67,7 +67,9 @@ export async function openPersistentConnection(): Promise<PersistentConnection> 
   function countBatch(statements: SqlStatement[]): void {
     journalLength += 1;
     journalParameterCount += sumBy(statements, statement => statement.parameters?.length ?? 0);
-    scheduleCompaction();
+    if (journalParameterCount > MAX_JOURNAL_PARAMETER_COUNT) {
+      scheduleCompaction();
+    }
   }
   journal.forEach(countBatch);
 

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { isMiss, type ReviewLog } from '../domain/reviewLog';
 import type { SqlStatement } from '../types/database';
 import type { Database } from './database';
@@ -50,4 +51,21 @@ export async function listCardLogs(database: Database, cardIds: string[]): Promi
   );
   const rows = await selectAllRows<SqlRow<ReviewLog>>(database, queries);
   return rows.map(parseLogRow);
+}
+
+/**
+ * Tells whether `logs`, read earlier, still equal the stored logs of `cardId`. Logs are only added
+ * and their flags only set, so every change increases the count of logs plus flags.
+ */
+export async function areCardLogsCurrent(
+  database: Database,
+  cardId: string,
+  logs: ReviewLog[],
+): Promise<boolean> {
+  const [{ changeCount }] = await database.selectRows<{ changeCount: number }>(
+    `SELECT total(1 + is_voided + is_marked_weak) AS changeCount FROM review_logs
+    WHERE card_id = ?`,
+    [cardId],
+  );
+  return changeCount === sumBy(logs, log => 1 + Number(log.isVoided) + Number(log.isMarkedWeak));
 }

@@ -2,13 +2,16 @@ import { getCard } from '../database/cardRepository';
 import { getCardState } from '../database/cardStateRepository';
 import { isCardReviewable } from '../database/queueRepository';
 import { findRecordValue } from '../database/recordRepository';
+import { listCardLogs } from '../database/reviewLogRepository';
 import type { CardState } from '../domain/cardState';
 import type { Card, Language } from '../domain/catalog';
+import type { ReviewLog } from '../domain/reviewLog';
 import type { Services } from './services';
 
 export interface ReviewCard {
   card: Card;
   cardState: CardState;
+  logs: ReviewLog[];
   note: string | null;
 }
 
@@ -21,10 +24,11 @@ export async function findReviewCard(
   if (!(await isCardReviewable(database, cardId))) {
     return null;
   }
-  const [card, cardState, note] = await Promise.all([
+  const [card, cardState, logs, note] = await Promise.all([
     getCard(database, cardId, language),
     getCardState(database, cardId),
+    listCardLogs(database, [cardId]),
     findRecordValue(database, 'note', cardId),
   ]);
-  return { card, cardState, note };
+  return { card, cardState, logs, note };
 }

@@ -2,7 +2,7 @@ import { groupBy, uniq } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 import { buildCardStateUpserts } from '../database/cardStateRepository';
 import { buildStatisticsRefresh } from '../database/hourlyStatisticsRepository';
-import { buildLogUpserts, listCardLogs } from '../database/reviewLogRepository';
+import { areCardLogsCurrent, buildLogUpserts, listCardLogs } from '../database/reviewLogRepository';
 import { replayLogs } from '../domain/cardState';
 import { MAX_MS_TAKEN, mergeLogs, type ReviewLog } from '../domain/reviewLog';
 import { getMaxGrade } from '../domain/scheduler';
@@ -37,16 +37,23 @@ export function buildLogChanges(
   ];
 }
 
-/** Stores a self-grade or a challenge answer, its card's state and its statistics atomically. */
+/**
+ * Stores a self-grade or a challenge answer, its card's state and its statistics atomically.
+ * `knownLogs`, the card's logs when it was shown, save reading a long history again.
+ */
 export async function recordAnswer(
   { database, clock }: Services,
   answer: Answer,
+  knownLogs?: ReviewLog[],
 ): Promise<ReviewLog> {
   if (answer.grade > getMaxGrade(answer.hintsUsed)) {
     throw new RangeError(`grade ${answer.grade} is not allowed with hintsUsed ${answer.hintsUsed}`);
   }
   return database.runTransaction(async transaction => {
-    const storedLogs = await listCardLogs(database, [answer.cardId]);
+    const storedLogs =
+      knownLogs && (await areCardLogsCurrent(database, answer.cardId, knownLogs))
+        ? knownLogs
+        : await listCardLogs(database, [answer.cardId]);
     const duplicateLog = storedLogs.find(log => log.id === answer.id);
     if (duplicateLog) {
       return duplicateLog;

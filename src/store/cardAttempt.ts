@@ -20,7 +20,7 @@ export interface CardAttempt extends ReviewCard {
   response: CardResponse | null;
 }
 
-/** Omits the card's text, so that a long review does not accumulate it. */
+/** Omits the card's text and history, so that a long review does not accumulate them. */
 export type GradedAttempt = GradedCard & Pick<CardAttempt, 'cardIndex' | 'response'>;
 
 export function createAttempt(
@@ -63,7 +63,7 @@ export async function saveGrade(
   mode: ReviewMode,
 ): Promise<GradedAttempt> {
   const { cardIndex, response } = attempt;
-  const log = await recordAnswer(services, {
+  const answer = {
     id: attempt.id,
     cardId: attempt.card.id,
     grade,
@@ -71,7 +71,8 @@ export async function saveGrade(
     correct: response?.isCorrect ?? null,
     hintsUsed: attempt.hintsUsed,
     msTaken: services.clock.getMonotonicMs() - attempt.startedAtMonotonicMs,
-  });
+  };
+  const log = await recordAnswer(services, answer, attempt.logs);
   const { dueAt } = getNextSchedule(attempt.cardState, log.grade, log.localDate);
   return { log, dueAt, cardIndex, response };
 }

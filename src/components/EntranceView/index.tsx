@@ -24,11 +24,9 @@ const ENTRANCES = {
 
 const REDUCED_ENTRANCE = { ...ENTRANCES.fade, animationDuration: MOTION.reducedDurationMs };
 
-export type Entrance = keyof typeof ENTRANCES;
-
 interface EntranceViewProps extends ViewProps {
   /** Plays on mount and whenever it changes. */
-  entrance?: Entrance | null;
+  entrance?: keyof typeof ENTRANCES | null;
 }
 
 export function EntranceView({

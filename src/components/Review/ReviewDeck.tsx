@@ -4,6 +4,8 @@ import { useStore } from 'zustand';
 import type { CardAttempt } from '../../store/cardAttempt';
 import { useLearnerStore } from '../../store/learnerStore';
 import type { ReviewStore } from '../../store/reviewStore';
+import { layout } from '../../theme/layout';
+import { EntranceView } from '../EntranceView';
 import { ErrorView } from '../ErrorView';
 import { LoadingPlaceholder, PlaceholderCard } from '../LoadingPlaceholder';
 import { ScreenScroll } from '../Screen';
@@ -56,10 +58,11 @@ export function ReviewDeck({ store, isGraded }: ReviewDeckProps): ReactElement {
   }
 
   const { isRevealed } = attempt;
+  const answerEntrance = attempt.isRestored ? 'fromLeft' : 'fade';
   const question = isRevealed ? nextAttempt : attempt;
   return (
-    <>
-      <SideLayer isVisible={!isRevealed} entrance="fromRight">
+    <EntranceView entrance={isRevealed ? answerEntrance : 'fromRight'} style={layout.fill}>
+      <SideLayer isVisible={!isRevealed}>
         {question && (
           <QuestionSide
             key={question.id}
@@ -72,7 +75,7 @@ export function ReviewDeck({ store, isGraded }: ReviewDeckProps): ReactElement {
           />
         )}
       </SideLayer>
-      <SideLayer isVisible={isRevealed} entrance={attempt.isRestored ? 'fromLeft' : 'fade'}>
+      <SideLayer isVisible={isRevealed}>
         <AnswerSide
           key={attempt.id}
           store={store}
@@ -85,6 +88,6 @@ export function ReviewDeck({ store, isGraded }: ReviewDeckProps): ReactElement {
           onRetry={isRevealed ? retryFailedStep : null}
         />
       </SideLayer>
-    </>
+    </EntranceView>
   );
 }

@@ -1,29 +1,21 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { DeferredContent } from '../DeferredContent';
-import { EntranceView, type Entrance } from '../EntranceView';
-import { useTapGuard } from '../TapGuard';
-
-interface SideLayerProps {
-  isVisible: boolean;
-  entrance: Entrance;
-}
+import { TapGuard } from '../TapGuard';
 
 /** Keeps a memoized side of a card rendered and laid out while hidden, so that it shows at once. */
 export function SideLayer({
   isVisible,
-  entrance,
   children,
-}: PropsWithChildren<SideLayerProps>): ReactElement {
+}: PropsWithChildren<{ isVisible: boolean }>): ReactElement {
   return (
-    <EntranceView
+    <TapGuard
+      isVisible={isVisible}
       aria-hidden={!isVisible}
-      entrance={isVisible ? entrance : null}
-      pointerEvents={useTapGuard(isVisible)}
       style={[StyleSheet.absoluteFill, isVisible ? styles.visible : styles.hidden]}
     >
       <DeferredContent isDeferred={!isVisible}>{children}</DeferredContent>
-    </EntranceView>
+    </TapGuard>
   );
 }
 

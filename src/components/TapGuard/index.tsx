@@ -4,15 +4,14 @@ import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { MOTION } from '../../theme/tokens';
 
 /**
- * Returns `pointerEvents` that ignore touches just after a view appears, so that the second half of
- * a double tap cannot activate a control that has replaced the tapped one.
+ * Ignores touches just after it appears, so that the second half of a double tap cannot activate a
+ * control that has replaced the tapped one. A change of its `key` or of `isVisible` restarts it.
  */
-export function useTapGuard(isVisible: boolean): ViewProps['pointerEvents'] {
-  return useHasElapsed(MOTION.cardDurationMs, isVisible) ? 'auto' : 'none';
-}
-
-/** Applies `useTapGuard` from its mount. Change its `key` to restart it. */
-export function TapGuard(viewProps: ViewProps): ReactElement {
+export function TapGuard({
+  isVisible = true,
+  ...viewProps
+}: ViewProps & { isVisible?: boolean }): ReactElement {
+  const isReady = useHasElapsed(MOTION.cardDurationMs, isVisible);
   // React Native would otherwise flatten the view, and move its children, when the guard ends.
-  return <View collapsable={false} pointerEvents={useTapGuard(true)} {...viewProps} />;
+  return <View collapsable={false} pointerEvents={isReady ? 'auto' : 'none'} {...viewProps} />;
 }
