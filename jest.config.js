@@ -26,6 +26,8 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The tests with a server spend much of their time waiting for it.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,
