@@ -1,4 +1,5 @@
 import { acquireToken } from '../account/sessionStart';
+import { hasErrorCode } from '../api/apiError';
 import type { Services } from '../services';
 import { downloadLogs } from './logDownload';
 import { downloadRecords } from './recordDownload';
@@ -7,13 +8,31 @@ import { createSyncContext, SyncEpochError, type SyncContext } from './syncConte
 import { buildTimeZoneUpdate } from './timeZone';
 import { uploadCardStates, uploadLogs, uploadRecords } from './upload';
 
+const SYNC_STEPS = [
+  uploadLogs,
+  uploadRecords,
+  downloadRecords,
+  downloadLogs,
+  replayStaleData,
+  uploadCardStates,
+];
+
+/** A storage limit outlasts any retry, so it fails the run only after the other steps have run. */
 async function exchangeChanges(context: SyncContext): Promise<void> {
-  await uploadLogs(context);
-  await uploadRecords(context);
-  await downloadRecords(context);
-  await downloadLogs(context);
-  await replayStaleData(context);
-  await uploadCardStates(context);
+  let storageLimitError: unknown = null;
+  for (const runStep of SYNC_STEPS) {
+    try {
+      await runStep(context);
+    } catch (error) {
+      if (!hasErrorCode(error, 'storage_limit_reached')) {
+        throw error;
+      }
+      storageLimitError = error;
+    }
+  }
+  if (storageLimitError) {
+    throw storageLimitError;
+  }
 }
 
 export async function runSync(services: Services): Promise<void> {
