@@ -147,6 +147,15 @@ describe('with the next card prefetched', () => {
     expect(getReview().attempt).toMatchObject({ id: nextAttempt.id, card: { id: 'piaget-mcq' } });
   });
 
+  it('keeps the same attempt when a second prefetch finds no change', async () => {
+    await getReview().prefetchNextCard();
+    const { nextAttempt } = getReview();
+
+    await getReview().prefetchNextCard();
+
+    expect(getReview().nextAttempt).toBe(nextAttempt);
+  });
+
   it('keeps the open card until its grade is committed', async () => {
     await getReview().prefetchNextCard();
     services.sqlConnection.failStatements('INTO card_states');

@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { v4 as createUuid } from 'uuid';
 import type { CardResponse } from '../domain/cardResponse';
 import type { ReviewMode } from '../domain/reviewLog';
@@ -39,6 +41,14 @@ export function createAttempt(
     isRestored: false,
     response: null,
   };
+}
+
+/** Ignores the fields that `createAttempt` generates anew on each call. */
+export function hasSameContent(first: CardAttempt | null, second: CardAttempt | null): boolean {
+  const [firstContent, secondContent] = [first, second].map(
+    attempt => attempt && omit(attempt, ['id', 'startedAtMonotonicMs']),
+  );
+  return isEqual(firstContent, secondContent);
 }
 
 /** The card returns revealed, with its hints, so that undo cannot lift the grade cap. */

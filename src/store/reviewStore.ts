@@ -9,6 +9,7 @@ import { setLogFlag } from '../services/reviewLogs';
 import type { Services } from '../services/services';
 import {
   createAttempt,
+  hasSameContent,
   restoreAttempt,
   saveGrade,
   type CardAttempt,
@@ -115,7 +116,8 @@ export function createReviewStore(
         if (attempt) {
           // The open card uses the quota too. After a failure, `loadNextCard` reads and reports it.
           const nextAttempt = await findAttempt(attempt.cardIndex + 1, 2).catch(() => null);
-          if (get().attempt?.card === attempt.card) {
+          const isSameCardOpen = get().attempt?.card === attempt.card;
+          if (isSameCardOpen && !hasSameContent(nextAttempt, get().nextAttempt)) {
             set({ nextAttempt });
           }
         }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
@@ -8,11 +9,15 @@ import { useAppTheme } from '../../theme/theme';
 import { MOTION, RADII } from '../../theme/tokens';
 import { SurfaceCard } from '../SurfaceCard';
 
-/** Pulses its placeholder blocks. A load that ends quickly shows nothing. */
+/**
+ * Pulses its placeholder blocks. A load that ends quickly shows nothing, and neither does a screen
+ * that is not focused, whose query may stay pending until it is.
+ */
 export function LoadingPlaceholder({ children }: PropsWithChildren): ReactElement | null {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
-  if (!useHasElapsed(MOTION.placeholderDelayMs)) {
+  const isFocused = useIsFocused();
+  if (!useHasElapsed(MOTION.placeholderDelayMs, isFocused)) {
     return null;
   }
   return (

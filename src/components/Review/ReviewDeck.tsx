@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useStore } from 'zustand';
+import { useServices } from '../../hooks/useServices';
 import type { CardAttempt } from '../../store/cardAttempt';
 import { useLearnerStore } from '../../store/learnerStore';
 import type { ReviewStore } from '../../store/reviewStore';
@@ -14,12 +15,18 @@ import { QuestionSide } from './QuestionSide';
 import { SideLayer } from './SideLayer';
 
 function useNextCardPrefetch(store: ReviewStore, attempt: CardAttempt | null): void {
+  const { sync } = useServices();
   const remainingCardCount = useLearnerStore(state => state.quota.remainingCardCount);
   useEffect(() => {
     // The timer lets the open card appear first.
     const timeoutId = setTimeout(store.getState().prefetchNextCard, 0);
     return () => clearTimeout(timeoutId);
   }, [store, attempt?.card, remainingCardCount]);
+  // A sync run may have downloaded a grade, an edit or a suspension of the prefetched card.
+  useEffect(
+    () => sync.subscribe(({ isSyncing }) => !isSyncing && store.getState().prefetchNextCard()),
+    [store, sync],
+  );
 }
 
 function useSideAnnouncement(attempt: CardAttempt | null): void {
