@@ -3,6 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { createWorkbook } from '../../dev/workbook.js';
 import { readSpreadsheet } from '../../src/admin/spreadsheet/readSpreadsheet.js';
+import { readWorkbook } from '../../src/admin/spreadsheet/readWorkbook.js';
 
 function readContent(content: string | Buffer, fileName = 'notes.csv') {
   return readSpreadsheet({ fileName, bytes: Buffer.from(content), encoding: 'utf-8' });
@@ -101,6 +102,15 @@ test('refuses a formula error instead of reading it as an empty cell', async () 
   const reading = readContent(Buffer.from(zipSync(entries)), 'notes.xlsx');
 
   await expect(reading).rejects.toMatchObject({ code: 'errorCell', location: 'B2' });
+});
+
+test('stops parsing a malformed sheet at the timeout', async () => {
+  const entries = unzipSync(createWorkbook([['type'], ['flash']]));
+  entries['xl/worksheets/sheet1.xml'] = strToU8('<c r="A1" '.repeat(200_000));
+
+  const reading = readWorkbook(Buffer.from(zipSync(entries)), 500);
+
+  await expect(reading).rejects.toMatchObject({ code: 'invalidWorkbook' });
 });
 
 test('accepts exactly 20,000 rows', async () => {

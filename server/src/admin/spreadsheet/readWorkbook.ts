@@ -10,6 +10,8 @@ const MAX_UNCOMPRESSED_BYTES = 25 * 1024 * 1024;
 /** Counts empty cells too, up to each sheet's last row and column with a value. */
 const MAX_CELL_COUNT = 2_000_000;
 const WORKER_HEAP_LIMITS = { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 6 };
+/** Parsing malformed XML can take quadratic time, which no size limit prevents. */
+const PARSE_TIMEOUT_MS = 30_000;
 
 export interface Sheet {
   name: string;
@@ -32,14 +34,14 @@ function getUncompressedSize(bytes: Buffer): number {
  * The parser allocates every empty cell before a value, so one stray value in a small file can
  * exhaust the heap. In a thread with its own heap limit, that ends the thread and not the server.
  */
-async function parseInWorker(bytes: Buffer): Promise<WorkbookResult> {
+async function parseInWorker(bytes: Buffer, timeoutMs: number): Promise<WorkbookResult> {
   const workerData: WorkbookRequest = { bytes, maxCellCount: MAX_CELL_COUNT };
   const worker = new Worker(WORKBOOK_WORKER_PATH, {
     workerData,
     resourceLimits: WORKER_HEAP_LIMITS,
   });
   try {
-    const [result] = await once(worker, 'message');
+    const [result] = await once(worker, 'message', { signal: AbortSignal.timeout(timeoutMs) });
     return result;
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') {
@@ -51,12 +53,12 @@ async function parseInWorker(bytes: Buffer): Promise<WorkbookResult> {
   }
 }
 
-export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+export async function readWorkbook(bytes: Buffer, timeoutMs = PARSE_TIMEOUT_MS): Promise<Sheet[]> {
   try {
     if (getUncompressedSize(bytes) > MAX_UNCOMPRESSED_BYTES) {
       throw new SpreadsheetError('workbookTooLarge');
     }
-    const result = await parseInWorker(bytes);
+    const result = await parseInWorker(bytes, timeoutMs);
     if ('errorCode' in result) {
       throw new SpreadsheetError(result.errorCode, result.location);
     }
