@@ -57,8 +57,8 @@ test('recall run', async ({ app, page }) => {
 });
 
 test('Library loading and error', async ({ app, page }) => {
+  await app.pauseQueriesAtLaunch('AS theoryCount');
   await app.launchOnboarded();
-  await page.evaluate(() => window.preview.sqlConnection.pauseStatements('AS theoryCount'));
   await app.openTab('Library');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'library-loading');

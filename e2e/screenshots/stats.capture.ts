@@ -46,11 +46,16 @@ test('Stats and the report on the free tier', async ({ app, page }) => {
   await captureScreen(page, 'report-locked');
 });
 
-test('Stats and the report without answers', async ({ app, page }) => {
-  await app.launchSampleLearner('new', { isPremium: true, isOnline: false });
+test('Stats without answers', async ({ app, page }) => {
+  await app.pauseQueriesAtLaunch('min(local_date)');
+  await app.launchOnboarded();
   await captureLoadingAndError(app, 'stats', 'min(local_date)', () => app.openTab('Stats'));
   await app.press('Try again');
   await captureScreen(page, 'stats-empty');
+});
+
+test('the report without answers', async ({ app, page }) => {
+  await app.launchSampleLearner('new', { isPremium: true, isOnline: false });
   await captureLoadingAndError(app, 'report', 'misses.card_id', openReport);
   await app.press('Try again');
   await captureScreen(page, 'report-empty');
