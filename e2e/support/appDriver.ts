@@ -82,7 +82,7 @@ export class AppDriver {
   /** Holds the statements that contain `sqlFragment` during the first launch of the page. */
   async pauseQueriesAtLaunch(sqlFragment: string) {
     await this.page.addInitScript(fragment => {
-      if (performance.getEntriesByType('navigation')[0].type !== 'reload') {
+      if (performance.getEntriesByType('navigation')[0].type === 'navigate') {
         window.addEventListener('previewready', () =>
           window.preview.sqlConnection.pauseStatements(fragment),
         );
