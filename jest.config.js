@@ -51,6 +51,7 @@ module.exports = {
       ...serverConfig,
       displayName: 'screens',
       preset: '@react-native/jest-preset',
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/unmountAfterEach.ts'],
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/__tests__/screens/**/*.test.tsx'],
     },

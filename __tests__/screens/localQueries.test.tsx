@@ -1,4 +1,3 @@
-import '../support/unmountAfterEach';
 import { screen } from '@testing-library/react-native';
 import { performStep } from '../support/hostTree';
 import { renderApp } from '../support/renderApp';

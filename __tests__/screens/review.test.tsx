@@ -1,4 +1,3 @@
-import '../support/unmountAfterEach';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listCardLogs } from '../../src/database/reviewLogRepository';
 import { createCatalogSeed, createTheory } from '../support/catalog';

@@ -1,4 +1,3 @@
-import '../support/unmountAfterEach';
 import { screen } from '@testing-library/react-native';
 import { difference, zipObject } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';

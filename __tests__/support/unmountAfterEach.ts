@@ -1,5 +1,5 @@
-// Import this before the testing library. Its own cleanup first yields to the event loop, where the
-// timers of a screen that is still mounted update it outside `act`.
+// The testing library's own cleanup first yields to the event loop, where the timers of a screen
+// that is still mounted update it outside `act`.
 import { cleanupAsync } from '@testing-library/react-native/pure';
 
 afterEach(() => cleanupAsync());

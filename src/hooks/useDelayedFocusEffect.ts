@@ -7,7 +7,10 @@ const DELAY_MS = 100;
 
 export type ScreenNavigation = Pick<NavigationProp<ParamListBase>, 'addListener' | 'isFocused'>;
 
-/** Calls `onFocus` shortly after the screen of `navigation` gains focus, unless it has lost it. */
+/**
+ * Calls `onFocus` shortly after the screen of `navigation` gains focus, unless it has lost it.
+ * The caller must not be wrapped in `memo`, where React 19.2 does not update an effect event.
+ */
 export function useDelayedFocusEffect(navigation: ScreenNavigation, onFocus: () => void): void {
   const handleFocus = useEffectEvent(onFocus);
   useEffect(() => {

@@ -8,7 +8,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import type { Language } from '../../domain/catalog';
 import type { Services } from '../../services/services';
 import { useLanguage } from '../useLanguage';
@@ -60,8 +60,7 @@ export function useLocalQuery<Data>(
   const queryClient = useQueryClient();
   const options = useLocalQueryOptions(queryKey, loadData);
   // Unlike `useIsFocused`, a listener does not render the screen again when its focus changes.
-  const readIfStale = useEffectEvent(() => queryClient.prefetchQuery(options));
-  useEffect(() => navigation.addListener('focus', () => readIfStale()), [navigation]);
+  useEffect(() => navigation.addListener('focus', () => queryClient.prefetchQuery(options)));
   return useQuery({
     ...options,
     placeholderData: settings.keepsPreviousData ? keepPreviousData : undefined,
