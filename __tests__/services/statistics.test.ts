@@ -2,7 +2,7 @@ import { compareTotals } from '../../src/domain/period';
 import { getStreakDays } from '../../src/services/homeSummary';
 import { saveRecords } from '../../src/services/records';
 import { setLogFlag } from '../../src/services/reviewLogs';
-import { getStatistics } from '../../src/services/statistics';
+import { getStatistics, getStudyOverview } from '../../src/services/statistics';
 import { gradeCardAt, recordReviews, setSeoulTime } from '../support/answerHistory';
 import { answerChallenge, createTestServices, gradeCard } from '../support/services';
 
@@ -111,7 +111,10 @@ describe('periods', () => {
 
 describe('subject weakness', () => {
   const listWeaknesses = async () =>
-    (await getWeek()).weaknesses.map(({ subjectId, weakness }) => [subjectId, weakness]);
+    (await getStudyOverview(services)).weaknesses.map(({ subjectId, weakness }) => [
+      subjectId,
+      weakness,
+    ]);
 
   it('hides a subject with 9 attempts', async () => {
     await recordReviews(services, '2027-03-02 08:00', { missCount: 9 });
@@ -150,7 +153,8 @@ describe('subject weakness', () => {
 });
 
 describe('due forecast', () => {
-  const listCardCounts = async () => (await getWeek()).dueForecast.map(day => day.cardCount);
+  const listCardCounts = async () =>
+    (await getStudyOverview(services)).dueForecast.map(day => day.cardCount);
 
   it('counts overdue cards today and the others on their dates', async () => {
     await gradeCardAt(services, '2027-02-20 08:00', 'knewIt', 'tyler-flash');

@@ -1,6 +1,6 @@
 import { listGoldenHours } from '../../src/services/goldenHours';
 import { setLogFlag } from '../../src/services/reviewLogs';
-import { getStatistics } from '../../src/services/statistics';
+import { getStudyOverview } from '../../src/services/statistics';
 import { recordReviews } from '../support/answerHistory';
 import { answerChallenge, createTestServices, gradeCard } from '../support/services';
 
@@ -66,7 +66,7 @@ describe('heatmap', () => {
     await recordReviews(services, '2027-03-07 17:00', { correctCount: 1 });
     await recordReviews(services, '2027-03-14 21:59', { missCount: 3 });
 
-    const { heatmap } = await getStatistics(services, 'week', 0);
+    const { heatmap } = await getStudyOverview(services);
 
     expect(Object.fromEntries(heatmap.map(row => [row.dayPart.name, row.accuracies]))).toEqual({
       morning: [0.75, null, null, null, null, null, null],

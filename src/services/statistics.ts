@@ -42,6 +42,10 @@ export interface PeriodStatistics {
 export interface Statistics extends PeriodStatistics {
   baselinePeriod: Period;
   baselineTotals: AnswerTotals;
+}
+
+/** The statistics that do not depend on the selected period. */
+export interface StudyOverview {
   weaknesses: SubjectWeakness[];
   heatmap: HeatmapRow[];
   goldenHours: GoldenHour[];
@@ -80,18 +84,21 @@ export async function getStatistics(
   const today = getToday(clock);
   const period = getPeriod(unit, today, offset);
   const baselinePeriod = getBaselinePeriod(period, today);
-  const [periodStatistics, baselineTotals, weaknesses, weekdayHourCounts, dueForecast] =
-    await Promise.all([
-      getPeriodStatistics(services, period),
-      getTotals(database, baselinePeriod.startDate, baselinePeriod.endDate),
-      listSubjectWeaknesses(services),
-      listWeekdayHourCounts(database),
-      getDueForecast(database, today),
-    ]);
+  const [periodStatistics, baselineTotals] = await Promise.all([
+    getPeriodStatistics(services, period),
+    getTotals(database, baselinePeriod.startDate, baselinePeriod.endDate),
+  ]);
+  return { ...periodStatistics, baselinePeriod, baselineTotals };
+}
+
+export async function getStudyOverview(services: Services): Promise<StudyOverview> {
+  const { database, clock } = services;
+  const [weaknesses, weekdayHourCounts, dueForecast] = await Promise.all([
+    listSubjectWeaknesses(services),
+    listWeekdayHourCounts(database),
+    getDueForecast(database, getToday(clock)),
+  ]);
   return {
-    ...periodStatistics,
-    baselinePeriod,
-    baselineTotals,
     weaknesses,
     heatmap: buildAccuracyHeatmap(weekdayHourCounts),
     goldenHours: selectGoldenHours(weekdayHourCounts),

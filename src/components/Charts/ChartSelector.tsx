@@ -11,9 +11,11 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ChartSelectorProps {
   label: string;
-  /** In ascending order of `x`. Screen readers read the selected `description`. */
-  points: { x: number; description: string }[];
+  /** In ascending order of `x`. */
+  points: { x: number }[];
   selectedIndex: number;
+  /** Read by screen readers. */
+  selectedDescription: string;
   onSelect: (index: number) => void;
 }
 
@@ -22,6 +24,7 @@ export function ChartSelector({
   label,
   points,
   selectedIndex,
+  selectedDescription,
   onSelect,
 }: ChartSelectorProps): ReactElement {
   function selectNearestPoint({ nativeEvent }: GestureResponderEvent): void {
@@ -40,7 +43,7 @@ export function ChartSelector({
       // On iOS, role="slider" does not set the trait that enables VoiceOver's swipe up and down.
       accessibilityRole="adjustable"
       aria-label={label}
-      aria-valuetext={points[selectedIndex].description}
+      aria-valuetext={selectedDescription}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={selectAdjacentPoint}
       onStartShouldSetResponder={() => true}

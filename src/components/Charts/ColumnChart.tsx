@@ -18,9 +18,8 @@ export interface ChartColumn {
   value: number | null;
   /** Null leaves the column unlabelled on a dense axis. */
   axisLabel: string | null;
-  tooltip: string;
-  /** Read by screen readers. */
-  description: string;
+  /** Called only for the selected column. Screen readers read the description. */
+  getLabels(): { tooltip: string; description: string };
 }
 
 interface ColumnPlot {
@@ -65,6 +64,7 @@ export function ColumnChart({
       isSelected: index === selectedIndex,
     }));
     const selectedPoint = points[selectedIndex];
+    const { tooltip, description } = selectedPoint.getLabels();
     return (
       <>
         <ChartLayer>
@@ -91,16 +91,12 @@ export function ColumnChart({
             baselineY: BASELINE_Y,
           })}
         </AnimatedChartLayer>
-        <ChartTooltip
-          x={selectedPoint.x}
-          y={selectedPoint.y}
-          text={selectedPoint.tooltip}
-          chartWidth={width}
-        />
+        <ChartTooltip x={selectedPoint.x} y={selectedPoint.y} text={tooltip} chartWidth={width} />
         <ChartSelector
           label={label}
           points={points}
           selectedIndex={selectedIndex}
+          selectedDescription={description}
           onSelect={setTappedIndex}
         />
       </>

@@ -143,8 +143,9 @@ export function RetentionChart({ curve }: { curve: ForgettingCurve }): ReactElem
         />
         <ChartSelector
           label={t('cardDetail.curve')}
-          points={points.map(point => ({ ...point, ...getPosition(point) }))}
+          points={points.map(getPosition)}
           selectedIndex={selectedIndex}
+          selectedDescription={selectedPoint.description}
           onSelect={index => setSelectedOffset(points[index].dayOffset)}
         />
       </>

@@ -2,13 +2,13 @@ import { sumBy } from 'es-toolkit/math';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { Statistics } from '../../services/statistics';
+import type { StudyOverview } from '../../services/statistics';
 import { LabeledBarChart } from '../Charts/LabeledBarChart';
 import { StatsCard } from './StatsCard';
 
 export const DueForecastCard = memo(function DueForecastCardView({
   dueForecast,
-}: Pick<Statistics, 'dueForecast'>): ReactElement {
+}: Pick<StudyOverview, 'dueForecast'>): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const totalCount = sumBy(dueForecast, day => day.cardCount);

@@ -50,13 +50,14 @@ export const PeriodCharts = memo(function PeriodChartsView({
   const reviewColumns = buckets.map(bucket =>
     createBucketColumn(formatters, period.unit, bucket, {
       value: bucket.reviewCount > 0 ? bucket.reviewCount : null,
-      valueLabel: t('stats.reviewCount', { count: bucket.reviewCount }),
+      formatValue: () => t('stats.reviewCount', { count: bucket.reviewCount }),
     }),
   );
   const accuracyColumns = buckets.map(bucket => {
     const value = calculateAccuracy(bucket);
-    const valueLabel = value === null ? t('stats.noAnswers') : formatters.formatPercent(value);
-    return createBucketColumn(formatters, period.unit, bucket, { value, valueLabel });
+    const formatValue = (): string =>
+      value === null ? t('stats.noAnswers') : formatters.formatPercent(value);
+    return createBucketColumn(formatters, period.unit, bucket, { value, formatValue });
   });
   return (
     <>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { GoldenHour } from '../../domain/timeOfDay';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { Statistics } from '../../services/statistics';
+import type { StudyOverview } from '../../services/statistics';
 import { useIsPremium } from '../../store/learnerStore';
 import { layout } from '../../theme/layout';
 import { createStyleHook, useAppTheme } from '../../theme/theme';
@@ -47,10 +47,9 @@ function GoldenHourList({ goldenHours }: { goldenHours: GoldenHour[] }): ReactEl
 }
 
 export const TimeOfDayCard = memo(function TimeOfDayCardView({
-  statistics,
-}: {
-  statistics: Statistics;
-}): ReactElement {
+  heatmap,
+  goldenHours,
+}: Pick<StudyOverview, 'heatmap' | 'goldenHours'>): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -63,7 +62,7 @@ export const TimeOfDayCard = memo(function TimeOfDayCardView({
         </AppText>
         <HeatmapLegend />
       </View>
-      <AccuracyHeatmap rows={statistics.heatmap} />
+      <AccuracyHeatmap rows={heatmap} />
       <View style={[layout.spreadRow, styles.separated]}>
         <View style={layout.row}>
           <Sun size={18} color={colors.textOnAccentSubtle} />
@@ -78,7 +77,7 @@ export const TimeOfDayCard = memo(function TimeOfDayCardView({
           </View>
         )}
       </View>
-      <GoldenHourList goldenHours={isPremium ? statistics.goldenHours : EXAMPLE_GOLDEN_HOURS} />
+      <GoldenHourList goldenHours={isPremium ? goldenHours : EXAMPLE_GOLDEN_HOURS} />
       {!isPremium && <UnlockButton isSmall />}
     </SurfaceCard>
   );

@@ -1,28 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeferredContent } from '../../components/DeferredContent';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { LargeAppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StateView } from '../../components/StateView';
-import { DueForecastCard } from '../../components/Stats/DueForecastCard';
+import { OverviewCards } from '../../components/Stats/OverviewCards';
 import { PeriodCharts } from '../../components/Stats/PeriodCharts';
 import { PeriodSummaryCard } from '../../components/Stats/PeriodSummaryCard';
 import { StatsPlaceholder } from '../../components/Stats/StatsPlaceholder';
-import { TimeOfDayCard } from '../../components/Stats/TimeOfDayCard';
-import { WeaknessCard } from '../../components/Stats/WeaknessCard';
 import { PERIOD_UNITS, type PeriodUnit } from '../../domain/period';
 import { useStatistics } from '../../hooks/queries/useStatistics';
-import { useHasBeenFocused } from '../../hooks/useHasBeenFocused';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStartReview } from '../../hooks/useStartReview';
 import { listDailyCardIds } from '../../services/reviewQueue';
-import type { Statistics } from '../../services/statistics';
 
 function EmptyStatsView(): ReactElement {
   const { t } = useTranslation();
@@ -39,19 +34,6 @@ function EmptyStatsView(): ReactElement {
         onPress: () => startReview({ mode: 'review', listCardIds: listDailyCardIds }),
       }}
     />
-  );
-}
-
-/** These cards start below the fold, so they render after the charts have been shown. */
-function LowerCards({ statistics }: { statistics: Statistics }): ReactNode {
-  return (
-    useHasBeenFocused() && (
-      <DeferredContent>
-        <WeaknessCard weaknesses={statistics.weaknesses} />
-        <TimeOfDayCard statistics={statistics} />
-        <DueForecastCard dueForecast={statistics.dueForecast} />
-      </DeferredContent>
-    )
   );
 }
 
@@ -101,7 +83,7 @@ export function StatsScreen(): ReactElement {
                   onOffsetChange={setOffset}
                 />
                 <PeriodCharts statistics={statistics} />
-                <LowerCards statistics={statistics} />
+                <OverviewCards />
               </>
             )
           }
