@@ -71,3 +71,19 @@ test('ticks typed key points, keeps the result and starts the next run elsewhere
     page.getByRole('heading', { name: "Vygotsky's sociocultural theory" }),
   ).toBeVisible();
 });
+
+test('a new query returns the results to their start', async ({ app, page }) => {
+  await app.launchOnboarded();
+  await openLibraryItem(app, 'Search theories');
+  await page.getByRole('textbox').fill('learn');
+  const firstHeading = page.getByRole('heading', { name: /^\d+ theories$/ });
+  await app
+    .getButton(/cards mastered$/)
+    .nth(12)
+    .scrollIntoViewIfNeeded();
+  await expect(firstHeading).not.toBeInViewport();
+
+  await page.getByRole('textbox').fill('learner');
+
+  await expect(firstHeading).toBeInViewport();
+});

@@ -85,6 +85,6 @@ export const WeaknessCard = memo(function WeaknessCardView({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 46 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 46, paddingVertical: 6 },
   bar: { flex: 1, gap: 5 },
 });
