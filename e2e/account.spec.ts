@@ -1,15 +1,12 @@
 import {
   completeSignIn,
   createEmail,
-  enterCode,
   listServerLogs,
   pressInDialog,
-  readLatestCode,
   returnToForeground,
   revokeSession,
   signInFromSettings,
   signInFromWelcome,
-  submitEmail,
 } from './support/account';
 import { expect, test } from './support/fixtures';
 
@@ -69,52 +66,6 @@ test('a guest who adds an email gets the same schedule, streak and statistics on
 
   await expectFiveReviews(secondApp);
   expect(await readSchedule(secondApp)).toEqual(await readSchedule(app));
-});
-
-test('onboarding explains a mistyped address and code, and accepts a resent code pasted with spaces', async ({
-  app,
-  page,
-}) => {
-  const email = createEmail();
-  await app.launch();
-  await app.press('Get started');
-  await app.press('Continue');
-  await app.press('Continue with all subjects');
-  await page.getByRole('textbox').fill('owl@example');
-  await app.press('Send code');
-  await expect(app.getText('Enter an address like')).toBeVisible();
-  const firstCode = await submitEmail(app, email);
-  await enterCode(app, firstCode === '000000' ? '000001' : '000000');
-  await expect(app.getText('That code isn’t right')).toBeVisible();
-  await page.evaluate(() => window.preview.clock.advanceTime(45_000));
-  await app.press('Resend code');
-  await expect(app.getText('Resend in')).toBeVisible();
-
-  const code = await readLatestCode(app, email);
-  await enterCode(app, ` ${code.slice(0, 3)} ${code.slice(3)}`);
-
-  await expect(app.getText('unlimited (trial)')).toBeVisible();
-});
-
-test('sign-out warns of lost answers while offline, and clears the phone online', async ({
-  app,
-}) => {
-  await app.launchOnboarded();
-  await signInFromSettings(app, createEmail());
-  await app.setOnline(false);
-  await app.openTab('Home');
-  await reviewFiveCards(app);
-  await app.openTab('Settings');
-
-  await app.press('Sign out');
-  await pressInDialog(app, 'Sign out');
-  await expect(app.getText(/^5 answers.* would be lost/)).toBeVisible();
-  await pressInDialog(app, 'Stay signed in');
-  await app.setOnline(true);
-  await app.press('Sign out');
-  await pressInDialog(app, 'Sign out');
-
-  await expect(app.getText('You’re signed out')).toBeVisible();
 });
 
 test('edge case: deleted elsewhere: the second device is cleared and says why', async ({

@@ -1,6 +1,5 @@
 import {
   advanceTime,
-  answerQuestion,
   answerQuestions,
   ENDED_TRIAL,
   quitChallenge,
@@ -67,41 +66,6 @@ test('edge case: timer, an option pressed at 59.9 s and released at 60.1 s', asy
   await expect(app.getText('No weak cards yet.')).toBeVisible();
 });
 
-test('the background pauses the run, hides the question and keeps typed text', async ({
-  app,
-  page,
-}) => {
-  await app.launchOnboarded();
-  await startChallenge(app, 'Fill in the blank');
-  await page.getByRole('textbox').fill('scaff');
-  await advanceTime(app, 10_000);
-
-  await page.evaluate(() => window.preview.lifecycle.reenterForeground());
-  await advanceTime(app, 300_000);
-
-  await expect(page.getByRole('textbox')).toBeHidden();
-  await app.press('Resume');
-  await expect(page.getByRole('timer')).toHaveAccessibleName('50 seconds left');
-  await expect(page.getByRole('textbox')).toHaveValue('scaff');
-  await answerQuestion(app, 'correct');
-  await expect(app.getText(/^Correct$/)).toBeVisible();
-});
-
-test('closing a run pauses it and asks for confirmation', async ({ app, page }) => {
-  await app.launchOnboarded();
-  await startChallenge(app);
-  await answerQuestions(app, ['correct']);
-
-  await app.press(/^Close$/);
-  await advanceTime(app, 90_000);
-  await app.press('Keep going');
-  await advanceTime(app, 1000);
-
-  await expect(page.getByRole('timer')).toHaveAccessibleName('59 seconds left');
-  await quitChallenge(app);
-  await expect(page.getByRole('heading', { name: '1 of 1 correct' })).toBeVisible();
-});
-
 test('the screen stays awake until the run ends', async ({ app, page }) => {
   const isWakeLockHeld = () => page.evaluate(() => window.preview.wakeLock.isHeld);
   await app.launchOnboarded();
@@ -111,22 +75,4 @@ test('the screen stays awake until the run ends', async ({ app, page }) => {
   await advanceTime(app, 60_000);
 
   await expect.poll(isWakeLockHeld).toBe(false);
-});
-
-test('the setup requires a subject and is remembered', async ({ app, page }) => {
-  await app.launchOnboarded();
-  await app.press('Lunch challenge');
-  await app.press('Clear all');
-  await expect(app.getButton('Start 60 seconds')).toBeDisabled();
-  await page.getByRole('checkbox', { name: 'History' }).click();
-  await page.getByRole('radio', { name: '3 · Hard' }).click();
-  await page.getByRole('radio', { name: 'Comparison' }).click();
-  await app.press('Start 60 seconds');
-  await expect(app.getText('Question 1')).toBeVisible();
-  await quitChallenge(app);
-
-  await app.press('Lunch challenge');
-
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveText(['History']);
-  await expect(page.getByRole('radio', { checked: true })).toHaveText(['3 · Hard', 'Comparison']);
 });

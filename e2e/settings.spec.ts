@@ -26,18 +26,6 @@ test('edge case: korean keyboard saves a nickname whose 12th syllable is composi
   await expect(app.getButton('Nickname 올해는반드시임용합격한다')).toBeVisible();
 });
 
-test('keeps a nickname that is too long, and asks before discarding it', async ({ app, page }) => {
-  await typeNickname(app, 'ThirteenChars');
-
-  await app.press('Save');
-  await expect(page.getByRole('alert')).toHaveText('Use 2 to 12 characters.');
-  await app.press('Close');
-  await expect(page.getByRole('textbox')).toHaveValue('ThirteenChars');
-
-  await app.press('Discard');
-  await expect(app.getButton('Nickname Not set')).toBeVisible();
-});
-
 test('offers the library after the camera is refused', async ({ app, page }) => {
   await page.evaluate(() => (window.preview.photoGateway.promptResponse = 'denied'));
   await app.press('Add a nickname');
@@ -48,22 +36,6 @@ test('offers the library after the camera is refused', async ({ app, page }) => 
 
   await app.press('Choose from library');
   await expect(app.getButton('Remove photo')).toBeVisible();
-});
-
-test('shows changed study settings in Settings and on Home', async ({ app, page }) => {
-  await app.press('Exam date');
-  await app.press('Use Nov 27');
-  await app.press('Save');
-  await app.press('Preferred subjects');
-  await page.getByRole('checkbox', { name: 'History' }).click();
-  await app.press('Save');
-  await app.press('New cards per day');
-  await page.getByRole('radio', { name: '10 cards' }).click();
-
-  await expect(app.getButton('Exam date Nov 27, 2027')).toBeVisible();
-  await expect(app.getButton('Preferred subjects 1')).toBeVisible();
-  await app.openTab('Home');
-  await expect(app.getButton(/10 new/)).toBeVisible();
 });
 
 test('keeps the chosen language after a relaunch', async ({ app, page }) => {

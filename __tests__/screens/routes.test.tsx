@@ -5,7 +5,12 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import { MainTabs } from '../../src/navigation/MainTabs';
 import { RootStack } from '../../src/navigation/RootStack';
 import { createDevice, createEmail } from '../support/devices';
-import { expectStringsInsideText, layOutCharts, performStep } from '../support/hostTree';
+import {
+  expectStringsInsideText,
+  layOutCharts,
+  performStep,
+  performSteps,
+} from '../support/hostTree';
 import {
   createFreeLearner,
   createNewInstall,
@@ -38,9 +43,7 @@ describe.each(LEARNERS)('for $name', ({ createLearner, cases }) => {
       const learner = await createLearner();
       await renderRoute(learner, route, typeof params === 'function' ? params(learner) : params);
 
-      for (const step of steps) {
-        await performStep(step);
-      }
+      await performSteps(...steps);
 
       expect(await screen.findByText(expectedText)).toBeVisible();
       await layOutCharts();

@@ -19,10 +19,14 @@ export function createEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-export async function receiveCode(device, email) {
-  await requestEmailCode(device, { email, language: 'en' });
+export async function readLatestCode(device, email) {
   const { data } = await device.httpClient.get('/dev/inbox', { params: { to: email } });
   return data.messages[0].code;
+}
+
+export async function receiveCode(device, email) {
+  await requestEmailCode(device, { email, language: 'en' });
+  return readLatestCode(device, email);
 }
 
 export async function signInAs(device, email) {

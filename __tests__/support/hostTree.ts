@@ -34,6 +34,27 @@ export async function performStep(step) {
   }
 }
 
+export async function performSteps(...steps) {
+  for (const step of steps) {
+    await performStep(step);
+  }
+}
+
+/** Types `text` and presses the keyboard's return key. */
+export async function submitField(label, text) {
+  await performStep({ label, text });
+  await fireEventAsync(await findControl(label), 'submitEditing', { nativeEvent: { text } });
+}
+
+export function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+export function waitUntilAbsent(text) {
+  // Comparing the count keeps each failed attempt from formatting an element tree.
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
 /** Jest has no layout engine, and a chart draws nothing until it has a width. */
 export async function layOutCharts() {
   for (const canvas of screen.UNSAFE_queryAllByType(ChartCanvas)) {
@@ -56,4 +77,10 @@ function listStringsOutsideText(nodes) {
 /** A browser accepts a string in any element, but React Native only in a Text. */
 export function expectStringsInsideText() {
   expect(listStringsOutsideText([screen.toJSON()].flat())).toEqual([]);
+}
+
+export function expectCheckedOptions(role, expectedTexts) {
+  const options = screen.getAllByRole(role, { checked: true });
+  expect(options.length).toBe(expectedTexts.length);
+  expectedTexts.forEach((text, index) => expect(options[index]).toHaveTextContent(text));
 }

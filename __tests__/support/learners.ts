@@ -19,6 +19,7 @@ const SAMPLE_THEORIES = ['psychology', 'curriculum'].flatMap(subjectId =>
   theories.filter(theory => theory.subjectId === subjectId).slice(0, 3),
 );
 
+export const SAMPLE_CATALOG = createCatalogSeed(SAMPLE_THEORIES, CATALOG_VERSION);
 export const [SAMPLE_THEORY] = SAMPLE_THEORIES;
 export const [SAMPLE_CARD] = SAMPLE_THEORY.cards;
 
@@ -37,8 +38,8 @@ export async function createNewInstall() {
   return device;
 }
 
-export async function createTrialLearner() {
-  const device = await createTestServices();
+export async function createTrialLearner(options = {}) {
+  const device = await createTestServices(options);
   await completeOnboarding(device);
   return device;
 }
@@ -52,9 +53,7 @@ export async function createFreeLearner() {
 
 /** Is online and signed in, has a study plan, and owns the group of two with id `groupId`. */
 export async function createSubscriber() {
-  const device = await createDevice({
-    catalogSeed: createCatalogSeed(SAMPLE_THEORIES, CATALOG_VERSION),
-  });
+  const device = await createDevice({ catalogSeed: SAMPLE_CATALOG });
   await storeNineDaysOfStudy(device);
   await signInAs(device, createEmail());
   await purchaseYearlyProduct(device);

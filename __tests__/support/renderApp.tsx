@@ -19,10 +19,15 @@ export const PHONE_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-/** Renders the whole app at Home with React Native's own components, and returns its services. */
+/** Renders the whole app on the storage of `device`, with React Native's own components. */
+export function launchApp(device) {
+  render(<App services={device} initialMetrics={PHONE_METRICS} />);
+}
+
+/** Launches a new onboarded device at Home, and returns its services. */
 export async function renderApp(options = {}) {
   const services = await createTestServices(options);
   await completeOnboarding(services);
-  render(<App services={services} initialMetrics={PHONE_METRICS} />);
+  launchApp(services);
   return services;
 }

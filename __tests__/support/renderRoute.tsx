@@ -4,7 +4,9 @@ import { renderAsync } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import licenseNotices from '../../src/assets/licenses/notices.json';
 import { AppearanceProvider } from '../../src/components/AppearanceProvider';
+import { Snackbar } from '../../src/components/Snackbar';
 import { createLocalQueryKey } from '../../src/hooks/queries/useLocalQuery';
+import { useLocalDataRefresh } from '../../src/hooks/useLocalDataRefresh';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { MainTabs } from '../../src/navigation/MainTabs';
 import { RootStack } from '../../src/navigation/RootStack';
@@ -12,6 +14,16 @@ import { refreshLearnerStore } from '../../src/store/learnerStore';
 import { PHONE_METRICS } from './renderApp';
 
 const RootNavigator = RootStack.getComponent();
+
+function AppContent() {
+  useLocalDataRefresh();
+  return (
+    <>
+      <RootNavigator />
+      <Snackbar />
+    </>
+  );
+}
 
 /** Renders one route of the app's navigator, which is much faster than reaching it from Home. */
 export async function renderRoute(services, name, params) {
@@ -27,7 +39,7 @@ export async function renderRoute(services, name, params) {
         <ServicesContext value={services}>
           <AppearanceProvider platform={services} theme="light" language="en">
             <NavigationContainer initialState={{ routes: [route] }}>
-              <RootNavigator />
+              <AppContent />
             </NavigationContainer>
           </AppearanceProvider>
         </ServicesContext>

@@ -31,7 +31,7 @@ export async function submitEmail(app: AppDriver, email: string) {
   return readLatestCode(app, email);
 }
 
-export async function readLatestCode(app: AppDriver, email: string) {
+async function readLatestCode(app: AppDriver, email: string) {
   const response = await app.page.request.get(`${process.env.VITE_API_URL}/dev/inbox`, {
     params: { to: email },
   });
