@@ -2,6 +2,7 @@ import { listCardLogs } from '../../src/database/reviewLogRepository';
 import { GRADE } from '../../src/domain/scheduler';
 import { setCardFlag } from '../../src/services/cardAnnotations';
 import { updateProfile } from '../../src/services/profile';
+import { findReviewCard } from '../../src/services/reviewCard';
 import { createReviewStore } from '../../src/store/reviewStore';
 import { createTestServices, gradeCard } from '../support/services';
 
@@ -226,4 +227,16 @@ describe('with the next card prefetched', () => {
 
     expect(getReview().attempt.card.id).toBe('piaget-mcq');
   });
+});
+
+test('a review opens on a first card that was read ahead', async () => {
+  const firstCard = await findReviewCard(services, CARD_IDS[0], 'en');
+
+  const store = createReviewStore(
+    services,
+    { mode: 'review', cardIds: CARD_IDS, firstCard },
+    () => 'en',
+  );
+
+  expect(store.getState().attempt).toMatchObject({ cardIndex: 0, card: { id: 'piaget-flash' } });
 });

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { ReviewMode } from '../domain/reviewLog';
 import { getQuota } from '../services/quota';
 import type { Services } from '../services/services';
+import type { ReviewOptions } from '../store/reviewStore';
 import { showSnackbar } from '../store/snackbarStore';
 import { useServices } from './useServices';
 
-export interface ReviewRequest {
+export interface ReviewRequest extends Pick<ReviewOptions, 'firstCard'> {
   mode: ReviewMode;
   listCardIds: (services: Services) => string[] | Promise<string[]>;
 }
@@ -19,7 +20,7 @@ export function useStartReview(): (request: ReviewRequest) => void {
   const { t } = useTranslation();
   // A mutation's status changes would render the calling screen twice before the review opens.
   return useCallback(
-    async ({ mode, listCardIds }) => {
+    async ({ mode, listCardIds, firstCard }) => {
       try {
         const { remainingCardCount } = await getQuota(services);
         if (remainingCardCount === 0) {
@@ -31,7 +32,7 @@ export function useStartReview(): (request: ReviewRequest) => void {
           showSnackbar(t('review.noCards'));
           return;
         }
-        navigation.navigate('Review', { mode, cardIds });
+        navigation.navigate('Review', { mode, cardIds, firstCard });
       } catch {
         showSnackbar(t('common.actionFailed'), 'error');
       }

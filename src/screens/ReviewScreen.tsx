@@ -22,6 +22,7 @@ export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): React
   const services = useServices();
   const language = useLanguage();
   const languageRef = useRef(language);
+  const isFirstCardCurrentRef = useRef(Boolean(route.params.firstCard));
   const isFocused = useIsFocused();
   const [store] = useState(() =>
     createReviewStore(services, route.params, () => languageRef.current),
@@ -45,9 +46,10 @@ export function ReviewScreen({ route }: StaticScreenProps<ReviewOptions>): React
   // A screen opened from the review may have edited or deleted the current card.
   useEffect(() => {
     languageRef.current = language;
-    if (isFocused) {
+    if (isFocused && !isFirstCardCurrentRef.current) {
       store.getState().refreshCard();
     }
+    isFirstCardCurrentRef.current = false;
   }, [store, isFocused, language]);
 
   const exitWithoutSummary = useEffectEvent(exitReview);

@@ -4,7 +4,7 @@ import type { Language } from '../domain/catalog';
 import type { ReviewMode } from '../domain/reviewLog';
 import type { Grade } from '../domain/scheduler';
 import { getQuota } from '../services/quota';
-import { findReviewCard } from '../services/reviewCard';
+import { findReviewCard, type ReviewCard } from '../services/reviewCard';
 import { setLogFlag } from '../services/reviewLogs';
 import type { Services } from '../services/services';
 import {
@@ -20,6 +20,8 @@ export type ReviewOptions = {
   /** An `ungraded` review writes no log and uses no quota. */
   mode: ReviewMode | 'ungraded';
   cardIds: string[];
+  /** The card of `cardIds[0]`, when it was read ahead. */
+  firstCard?: ReviewCard | null;
 };
 
 export interface ReviewState {
@@ -48,7 +50,7 @@ export type ReviewStore = StoreApi<ReviewState>;
 
 export function createReviewStore(
   services: Services,
-  { mode, cardIds }: ReviewOptions,
+  { mode, cardIds, firstCard }: ReviewOptions,
   getLanguage: () => Language,
 ): ReviewStore {
   const { clock } = services;
@@ -102,7 +104,7 @@ export function createReviewStore(
     }
 
     return {
-      attempt: null,
+      attempt: firstCard ? createAttempt(firstCard, 0, clock.getMonotonicMs()) : null,
       nextAttempt: null,
       gradedAttempts: [],
       isFinished: false,
