@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { describeMissingPremium } from '../i18n/billingDescriptions';
 import { describeError } from '../i18n/errorDescriptions';
 import { ApiError } from '../services/api/apiError';
@@ -15,6 +14,7 @@ import type {
   PurchaseResult,
 } from '../types/billing';
 import { useAccountMutation } from './queries/useAccountMutation';
+import { useTranslation } from './useTranslation';
 
 export interface CodeSheetProps extends ActivationCodeRequest {
   onFinish: (result: PurchaseResult) => void;

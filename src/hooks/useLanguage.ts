@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Language } from '../domain/catalog';
+import { useTranslation } from './useTranslation';
 
 export function useLanguage(): Language {
   return useTranslation().i18n.language as Language;

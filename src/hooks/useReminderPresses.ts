@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { findReminderKind, type ReminderKind } from '../domain/reminders';
 import { listDailyCardIds } from '../services/reviewQueue';
 import { getDailyTheory } from '../services/theories';
@@ -10,6 +9,7 @@ import { useLanguage } from './useLanguage';
 import { useOpenChallenge } from './useOpenChallenge';
 import { useServices } from './useServices';
 import { useStartReview } from './useStartReview';
+import { useTranslation } from './useTranslation';
 
 function useReminderActions(): Record<ReminderKind, () => void> {
   const navigation = useNavigation();

@@ -1,9 +1,9 @@
 import { useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { rebuildReminders } from '../services/reminders';
 import { useProfile, useToday } from '../store/learnerStore';
 import { usePermission } from './queries/usePermission';
 import { useServices } from './useServices';
+import { useTranslation } from './useTranslation';
 
 /**
  * Keeps the pending notifications current. A task that was just done is noticed when `isStudying`

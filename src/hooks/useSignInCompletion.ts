@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { VerifiedSignIn } from '../services/account/signIn';
 import { completeOnboarding } from '../services/onboarding';
 import { showSnackbar } from '../store/snackbarStore';
 import { useLocalMutation } from './queries/useLocalMutation';
+import { useTranslation } from './useTranslation';
 
 /** Where sign-in was opened: on Welcome, as onboarding's last step, or after onboarding. */
 export type SignInOrigin = 'welcome' | 'onboarding' | 'app';

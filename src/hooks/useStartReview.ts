@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ReviewMode } from '../domain/reviewLog';
 import { getQuota } from '../services/quota';
 import type { Services } from '../services/services';
 import type { ReviewOptions } from '../store/reviewStore';
 import { showSnackbar } from '../store/snackbarStore';
 import { useServices } from './useServices';
+import { useTranslation } from './useTranslation';
 
 export interface ReviewRequest extends Pick<ReviewOptions, 'firstCard'> {
   mode: ReviewMode;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SyncBanner } from '../components/Account/SyncBanner';
 import { DoneHero } from '../components/Home/DoneHero';
 import { HomeAppBar } from '../components/Home/HomeAppBar';
@@ -15,6 +14,7 @@ import { countQueuedCards } from '../domain/queue';
 import { useHomeSummary } from '../hooks/queries/useHomeSummary';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useStartDailyReview } from '../hooks/useStartDailyReview';
+import { useTranslation } from '../hooks/useTranslation';
 
 const PLACEHOLDER = (
   <>

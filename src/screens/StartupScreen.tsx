@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Artwork } from '../components/Artwork';
 import { ScreenBackground } from '../components/Screen/ScreenBackground';
+import { useTranslation } from '../hooks/useTranslation';
 import { layout } from '../theme/layout';
 
 /** Continues the native launch screen while local storage opens. */

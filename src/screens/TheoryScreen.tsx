@@ -1,7 +1,6 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../components/ButtonRow';
 import { PlaceholderCard } from '../components/LoadingPlaceholder';
 import { QueryView } from '../components/QueryView';
@@ -13,6 +12,7 @@ import { TheoryCardList } from '../components/Theory/TheoryCardList';
 import { useLocalMutation } from '../hooks/queries/useLocalMutation';
 import { useTheoryDetail } from '../hooks/queries/useTheoryDetail';
 import { useStartReview } from '../hooks/useStartReview';
+import { useTranslation } from '../hooks/useTranslation';
 import { markTheoryRead, type TheoryDetail } from '../services/theories';
 import { useToday } from '../store/learnerStore';
 

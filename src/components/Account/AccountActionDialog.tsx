@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../i18n/errorDescriptions';
 import { MOTION } from '../../theme/tokens';
 import { ConfirmDialog } from '../ConfirmDialog';

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeAccount } from '../../i18n/syncDescriptions';
 import { useAccount } from '../../store/authStore';
 import { ListCard } from '../ListCard';

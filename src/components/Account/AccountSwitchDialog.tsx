@@ -1,8 +1,8 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeAccount } from '../../i18n/syncDescriptions';
 import { cancelSignIn, confirmSignIn, type VerifiedSignIn } from '../../services/account/signIn';
 import { useAccount } from '../../store/authStore';

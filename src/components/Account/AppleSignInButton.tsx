@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Text } from 'react-native';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../i18n/errorDescriptions';
 import { signInWithApple, type VerifiedSignIn } from '../../services/account/signIn';
 import { layout } from '../../theme/layout';

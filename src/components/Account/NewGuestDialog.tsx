@@ -1,7 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { continueAsGuest } from '../../services/account/sessionStart';
 import { AccountActionDialog } from './AccountActionDialog';
 

@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { useAppTheme } from '../../theme/theme';
 import { AppText } from '../AppText';

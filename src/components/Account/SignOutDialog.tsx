@@ -1,8 +1,8 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeChanges } from '../../i18n/syncDescriptions';
 import { forceSignOut, signOut } from '../../services/account/signOut';
 import { useAccount } from '../../store/authStore';

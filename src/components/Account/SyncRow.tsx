@@ -1,6 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { MS_PER_MINUTE } from '../../domain/calendar';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
@@ -8,6 +7,7 @@ import { usePendingChanges } from '../../hooks/queries/usePendingChanges';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../i18n/errorDescriptions';
 import { describeChanges } from '../../i18n/syncDescriptions';
 import { useSyncState } from '../../store/authStore';

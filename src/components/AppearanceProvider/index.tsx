@@ -5,8 +5,9 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { StatusBar, useColorScheme, View } from 'react-native';
+import { TranslationContext } from '../../hooks/useTranslation';
 import { createI18n } from '../../i18n';
 import type { DeviceSettings } from '../../services/deviceSettings';
 import { layout } from '../../theme/layout';
@@ -34,6 +35,7 @@ export function AppearanceProvider({
   const activeTheme = isDark ? DARK_THEME : LIGHT_THEME;
   const activeLanguage = language === 'system' ? systemLanguage : language;
   const [i18n] = useState(() => createI18n(activeLanguage));
+  const translation = useTranslation('translation', { i18n });
 
   useLayoutEffect(() => {
     if (i18n.language !== activeLanguage) {
@@ -45,7 +47,7 @@ export function AppearanceProvider({
     <AppThemeContext value={activeTheme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <View style={[layout.fill, { backgroundColor: activeTheme.colors.backgroundBottom }]}>
-        <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+        <TranslationContext value={translation}>{children}</TranslationContext>
       </View>
     </AppThemeContext>
   );

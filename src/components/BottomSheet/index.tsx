@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { createStyleHook } from '../../theme/theme';
 import { RADII, SPACING } from '../../theme/tokens';

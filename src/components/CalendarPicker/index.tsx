@@ -2,7 +2,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { chunk } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import {
   addDays,
@@ -12,6 +11,7 @@ import {
   type LocalDate,
 } from '../../domain/calendar';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { createStyleHook } from '../../theme/theme';
 import { RADII, SIZES } from '../../theme/tokens';

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Card } from '../../domain/catalog';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../IconButton';
 import { CardActionsSheet } from './CardActionsSheet';
 

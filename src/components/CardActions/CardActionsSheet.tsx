@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH, type CardAnnotations } from '../../domain/cardAnnotations';
 import type { Card } from '../../domain/catalog';
 import { useCardAnnotations } from '../../hooks/queries/useCardAnnotations';
+import { useTranslation } from '../../hooks/useTranslation';
 import { saveNote } from '../../services/cardAnnotations';
 import { showSnackbar } from '../../store/snackbarStore';
 import { FormSheet } from '../FormSheet';

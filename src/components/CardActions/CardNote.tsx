@@ -1,6 +1,6 @@
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { InlineBanner } from '../InlineBanner';
 
 export function CardNote({ note }: { note: string }): ReactElement {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   MAX_REPORT_COMMENT_LENGTH,
   REPORT_REASONS,
@@ -7,6 +6,7 @@ import {
 } from '../../domain/cardReport';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useTranslation } from '../../hooks/useTranslation';
 import { submitCardReport } from '../../services/cardReports';
 import { ChipGrid } from '../ChipGrid';
 import { TextEntryForm, type SheetFormProps } from './TextEntryForm';

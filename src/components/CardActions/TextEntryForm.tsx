@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Services } from '../../services/services';
 import { Button } from '../Button';
 import { TextField } from '../TextField';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { countDaysBetween } from '../../domain/calendar';
 import type { HistoryEntry } from '../../domain/forgettingCurve';
 import type { ReviewLog } from '../../domain/reviewLog';
 import { GRADE_NAMES } from '../../domain/scheduler';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { isSameYear } from '../../i18n/formatters';
 import type { CardDetail } from '../../services/cardDetail';
 import { useToday } from '../../store/learnerStore';

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
+import { useTranslation } from '../../hooks/useTranslation';
 import { GRADE_CHART_COLORS } from '../../theme/colors';
 import { useAppTheme } from '../../theme/theme';
 import { AppText } from '../AppText';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addDays } from '../../domain/calendar';
 import type { ForgettingCurve } from '../../domain/forgettingCurve';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectDatePattern } from '../../i18n/formatters';
 import type { Metric } from '../../i18n/statisticsDescriptions';
 import { useToday } from '../../store/learnerStore';

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ChallengeScore } from '../../domain/challenge';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { createStyleHook, useAppTheme } from '../../theme/theme';
 import { RADII } from '../../theme/tokens';

@@ -2,7 +2,6 @@ import { xor } from 'es-toolkit/array';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   listMistakes,
@@ -13,6 +12,7 @@ import type { ChallengeSetup } from '../../domain/syncRecord';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useHasElapsed } from '../../hooks/useHasElapsed';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ChallengeState } from '../../store/challengeStore';
 import { showSnackbar } from '../../store/snackbarStore';
 import { layout } from '../../theme/layout';

@@ -1,10 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { calculateScore, type ChallengeQuestion } from '../../domain/challenge';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ChallengeState } from '../../store/challengeStore';
 import { useLearnerStore } from '../../store/learnerStore';
 import { Button } from '../Button';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ChallengeState } from '../../store/challengeStore';
 import { ErrorView } from '../ErrorView';
 import { LoadingPlaceholder, PlaceholderCard, PlaceholderList } from '../LoadingPlaceholder';

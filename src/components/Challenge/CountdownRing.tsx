@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CHALLENGE_DURATION_SECONDS } from '../../domain/challenge';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyleHook } from '../../theme/theme';
 import { RADII } from '../../theme/tokens';
 import { AppText } from '../AppText';

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { useAppTheme } from '../../theme/theme';
 import { RADII, SPACING } from '../../theme/tokens';

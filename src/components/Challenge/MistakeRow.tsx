@@ -1,8 +1,8 @@
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ChallengeAnswer } from '../../domain/challenge';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AppText } from '../AppText';
 import { SelectionMark } from '../SelectionMark';
 import { StatusIcon } from '../StatusIcon';

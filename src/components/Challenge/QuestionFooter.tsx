@@ -1,7 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { checkTypedAnswer } from '../../domain/cardResponse';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';

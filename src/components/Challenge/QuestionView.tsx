@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { checkTypedAnswer } from '../../domain/cardResponse';
 import type { ChallengeQuestion } from '../../domain/challenge';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useScrollToEnd } from '../../hooks/useScrollToEnd';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ChallengeState } from '../../store/challengeStore';
 import { layout } from '../../theme/layout';
 import { AppText } from '../AppText';

@@ -1,8 +1,8 @@
 import { xor } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SUBJECT_IDS, type SubjectId } from '../../domain/catalog';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { SIZES } from '../../theme/tokens';
 import { AppText } from '../AppText';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listDates } from '../../domain/calendar';
 import { getPeriod } from '../../domain/period';
 import type { HeatmapRow } from '../../domain/timeOfDay';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MISSING_VALUE } from '../../i18n/statisticsDescriptions';
 import { useToday } from '../../store/learnerStore';
 import { HEATMAP_LEVELS } from '../../theme/heatmapColors';

@@ -1,7 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { sortBy, uniqBy } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Circle, Line } from 'react-native-svg';
 import { AXIS_LABEL_HEIGHT } from '../../domain/barGeometry';
 import { addDays } from '../../domain/calendar';
@@ -9,6 +8,7 @@ import type { CurvePoint, ForgettingCurve } from '../../domain/forgettingCurve';
 import { DUE_RETENTION } from '../../domain/retention';
 import { GRADE_NAMES } from '../../domain/scheduler';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectDatePattern } from '../../i18n/formatters';
 import { useToday } from '../../store/learnerStore';
 import { GRADE_CHART_COLORS } from '../../theme/colors';

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ConfirmDialog } from '../ConfirmDialog';
 
 /** While `hasChanges` is true, asks before any back action removes the screen. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { StateView } from '../StateView';
 
 export function ErrorView({ onRetry }: { onRetry: () => void }): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Badge } from '../Badge';
 
 export function ExamCountdownBadge({ dayCount }: { dayCount: number }): ReactElement {

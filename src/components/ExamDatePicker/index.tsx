@@ -1,9 +1,9 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { countDaysBetween, getUsualExamDate, type LocalDate } from '../../domain/calendar';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useToday } from '../../store/learnerStore';
 import { CalendarPicker } from '../CalendarPicker';
 import { ExamCountdownBadge } from '../ExamCountdownBadge';

@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { BottomSheet } from '../BottomSheet';
 import { InlineBanner } from '../InlineBanner';
 

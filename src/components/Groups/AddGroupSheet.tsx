@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createGroup, type Group } from '../../services/groups';
 import { useProfile } from '../../store/learnerStore';
 import { FormSheet } from '../FormSheet';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getWeekStart } from '../../domain/calendar';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { GroupRanking } from '../../services/groups';
 import { useToday } from '../../store/learnerStore';
 import { ListCard } from '../ListCard';

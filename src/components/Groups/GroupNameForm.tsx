@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GROUP_NAME_LENGTH } from '../../domain/displayName';
 import { useGroupMutation } from '../../hooks/queries/useGroupMutation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../i18n/errorDescriptions';
 import type { Group } from '../../services/groups';
 import type { Services } from '../../services/services';

@@ -1,10 +1,10 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Group } from '../../services/groups';
 import { showSnackbar } from '../../store/snackbarStore';
 import { layout } from '../../theme/layout';

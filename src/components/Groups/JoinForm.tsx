@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useGroupMutation } from '../../hooks/queries/useGroupMutation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../i18n/errorDescriptions';
 import { joinGroup } from '../../services/groups';
 import { AppText } from '../AppText';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGroupOverview } from '../../hooks/queries/useGroupOverview';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../hooks/useTranslation';
 import { leaveGroup } from '../../services/groups';
 import { layout } from '../../theme/layout';
 import { AppText } from '../AppText';

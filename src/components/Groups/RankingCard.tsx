@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addDays, getWeekStart } from '../../domain/calendar';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { GroupRanking } from '../../services/groups';
 import { useToday } from '../../store/learnerStore';
 import { layout } from '../../theme/layout';

@@ -1,10 +1,10 @@
 import { sumBy } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SUBJECT_IDS } from '../../domain/catalog';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RankedMember } from '../../services/groups';
 import { layout } from '../../theme/layout';
 import { createStyleHook, type Tone } from '../../theme/theme';

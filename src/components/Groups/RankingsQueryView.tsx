@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ServerQuery } from '../../hooks/queries/useServerQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../i18n/errorDescriptions';
 import { LoadingPlaceholder, PlaceholderList } from '../LoadingPlaceholder';
 import { ServerQueryBanner } from '../ServerQueryBanner';

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { calculateAccuracy } from '../../domain/answerTotals';
 import { EXTRA_CARD_COUNT } from '../../domain/queue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStartReview, type ReviewRequest } from '../../hooks/useStartReview';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MISSING_VALUE } from '../../i18n/statisticsDescriptions';
 import { listFinalReviewCardIds } from '../../services/finalReview';
 import type { HomeSummary } from '../../services/homeSummary';

@@ -1,8 +1,8 @@
 import Flame from 'lucide-react-native/icons/flame';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { countDaysBetween } from '../../domain/calendar';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useProfile, useToday } from '../../store/learnerStore';
 import { layout } from '../../theme/layout';
 import { SIZES } from '../../theme/tokens';

@@ -1,8 +1,8 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { MemorySummary } from '../../services/homeSummary';
 import { useAppTheme } from '../../theme/theme';
 import { AppText } from '../AppText';

@@ -1,9 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { countTargetCards, sumPlanCounts } from '../../domain/planProgress';
 import { countQueuedCards, estimateReviewMinutes } from '../../domain/queue';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { HomeSummary } from '../../services/homeSummary';
 import { layout } from '../../theme/layout';
 import { AppText } from '../AppText';

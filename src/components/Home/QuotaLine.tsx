@@ -1,8 +1,8 @@
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FREE_CARDS_PER_DAY, type Quota } from '../../domain/quota';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { useAppTheme } from '../../theme/theme';
 import { AppText } from '../AppText';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit/array';
 import { Fragment, memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheoryCards } from '../../hooks/queries/useTheoryCards';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { TheoryProgress } from '../../services/library';
 import { createStyleHook } from '../../theme/theme';
 import { RADII } from '../../theme/tokens';

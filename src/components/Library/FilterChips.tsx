@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CARD_FILTERS, type CardFilter } from '../../domain/library';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { ChoiceChip } from '../ChoiceChip';
 

@@ -1,8 +1,8 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getPracticeLimit, type CardScope, type ScopeCounts } from '../../domain/library';
 import { useStartReview } from '../../hooks/useStartReview';
+import { useTranslation } from '../../hooks/useTranslation';
 import { listPracticeCardIds } from '../../services/library';
 import { Button } from '../Button';
 

@@ -1,8 +1,8 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useAppTheme } from '../../theme/theme';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';

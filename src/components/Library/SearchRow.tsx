@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CardScope, LibraryCard } from '../../domain/library';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { TheoryProgress } from '../../services/library';
 import type { SearchResult } from '../../services/librarySearch';
 import { SPACING } from '../../theme/tokens';

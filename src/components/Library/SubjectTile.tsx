@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateMasteryRatio, type SubjectProgress } from '../../domain/library';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { SUBJECT_ICONS } from '../../theme/subjectIcons';
 import { AppText } from '../AppText';

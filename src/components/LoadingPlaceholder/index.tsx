@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useHasElapsed } from '../../hooks/useHasElapsed';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { useAppTheme } from '../../theme/theme';
 import { MOTION, RADII } from '../../theme/tokens';

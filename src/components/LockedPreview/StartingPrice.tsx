@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Language } from '../../domain/catalog';
 import { calculateMonthlyPrice, findCheapestPeriod, type PricedPeriod } from '../../domain/pricing';
 import { useProducts } from '../../hooks/queries/useProducts';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatPrice } from '../../i18n/billingDescriptions';
 import { TYPOGRAPHY } from '../../theme/tokens';
 import { AppText } from '../AppText';

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { parseDisplayName, type LengthRange } from '../../domain/displayName';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyleHook } from '../../theme/theme';
 import { Button } from '../Button';
 import { AppBar } from '../Screen';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { OwnCard } from '../../domain/syncRecord';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ImportRow } from '../../services/cardImport';
 import { ButtonRow } from '../ButtonRow';
 import { ListHeader } from '../Library/ListHeader';

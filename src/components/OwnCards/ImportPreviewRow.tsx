@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_SIDE_LENGTH } from '../../domain/ownCard';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ImportRow } from '../../services/cardImport';
 import { layout } from '../../theme/layout';
 import { AppText } from '../AppText';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SubjectId } from '../../domain/catalog';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useOwnCardForm } from '../../hooks/useOwnCardForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createOwnCards } from '../../services/ownCards';
 import { showSnackbar } from '../../store/snackbarStore';
 import { ButtonRow } from '../ButtonRow';

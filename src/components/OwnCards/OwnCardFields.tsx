@@ -1,9 +1,9 @@
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { CARD_SIDES, findSideProblem, MAX_SIDE_LENGTH, type CardSide } from '../../domain/ownCard';
 import type { OwnCardForm } from '../../hooks/useOwnCardForm';
 import { useScrollToEnd } from '../../hooks/useScrollToEnd';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AppText } from '../AppText';
 import { ScreenScroll } from '../Screen';
 import { SurfaceCard } from '../SurfaceCard';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_IMPORT_ROW_COUNT } from '../../domain/cardImport/pasteParser';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { previewImport, type ImportRequest, type ImportRow } from '../../services/cardImport';
 import { Button } from '../Button';
 import { ListCard } from '../ListCard';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { OwnCard } from '../../domain/syncRecord';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useOwnCardForm } from '../../hooks/useOwnCardForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { deleteOwnCard, updateOwnCard } from '../../services/ownCards';
 import { showSnackbar } from '../../store/snackbarStore';
 import { Button } from '../Button';

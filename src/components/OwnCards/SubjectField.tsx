@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SUBJECT_IDS, type SubjectId } from '../../domain/catalog';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SUBJECT_ICONS } from '../../theme/subjectIcons';
 import { useAppTheme } from '../../theme/theme';
 import { BottomSheet } from '../BottomSheet';

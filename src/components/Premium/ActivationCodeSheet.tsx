@@ -1,8 +1,8 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
 import type { CodeSheetProps } from '../../hooks/useCheckout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../i18n/errorDescriptions';
 import { AppText } from '../AppText';
 import { Button } from '../Button';

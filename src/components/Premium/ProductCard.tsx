@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateMonthlyPrice } from '../../domain/pricing';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatPrice } from '../../i18n/billingDescriptions';
 import { layout } from '../../theme/layout';
 import type { Product } from '../../types/billing';

@@ -1,9 +1,9 @@
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateSavingPercent } from '../../domain/pricing';
 import type { ServerQuery } from '../../hooks/queries/useServerQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import type { Product } from '../../types/billing';
 import { InlineBanner } from '../InlineBanner';

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useAccount } from '../../store/authStore';
 import { layout } from '../../theme/layout';
 import { Button } from '../Button';

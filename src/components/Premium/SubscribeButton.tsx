@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Checkout } from '../../hooks/useCheckout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatPrice } from '../../i18n/billingDescriptions';
 import type { Product } from '../../types/billing';
 import { AppText } from '../AppText';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { convertToLocalTime } from '../../domain/calendar';
 import { FREE_CARDS_PER_DAY, FREE_CHALLENGES_PER_DAY } from '../../domain/quota';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useQuota } from '../../store/learnerStore';
 import { layout } from '../../theme/layout';
 import { AppText } from '../AppText';

@@ -1,7 +1,7 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
 

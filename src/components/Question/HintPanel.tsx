@@ -1,7 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { createStyleHook, useAppTheme } from '../../theme/theme';
 import { RADII } from '../../theme/tokens';

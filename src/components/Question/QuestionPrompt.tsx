@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BLANK_MARKER, type Card } from '../../domain/catalog';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyleHook } from '../../theme/theme';
 import { AppText } from '../AppText';
 

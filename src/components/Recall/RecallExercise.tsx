@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Theory } from '../../domain/catalog';
 import { matchKeyPoints } from '../../domain/recall';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { useScrollToEnd } from '../../hooks/useScrollToEnd';
+import { useTranslation } from '../../hooks/useTranslation';
 import { saveRecallResult, type RecallAttempt } from '../../services/recall';
 import { layout } from '../../theme/layout';
 import { AppText } from '../AppText';

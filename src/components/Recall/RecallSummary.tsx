@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { sumBy } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../Button';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useTranslation } from '../../hooks/useTranslation';
 import { buildReportContent } from '../../services/report/reportContent';
 import { useToday } from '../../store/learnerStore';
 import { LockedPreview, PremiumBadge, UnlockButton } from '../LockedPreview';

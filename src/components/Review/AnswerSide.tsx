@@ -1,8 +1,8 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { CardAttempt } from '../../store/cardAttempt';
 import type { ReviewStore } from '../../store/reviewStore';
 import { layout } from '../../theme/layout';

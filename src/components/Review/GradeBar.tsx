@@ -1,6 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { countDaysBetween } from '../../domain/calendar';
 import {
@@ -13,6 +12,7 @@ import {
   type GradeName,
 } from '../../domain/scheduler';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useToday } from '../../store/learnerStore';
 import type { CardAttempt } from '../../store/cardAttempt';
 import { GRADE_APPEARANCE } from '../../theme/gradeAppearance';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GRADE_NAMES } from '../../domain/scheduler';
+import { useTranslation } from '../../hooks/useTranslation';
 import { GRADE_CHART_COLORS } from '../../theme/colors';
 import { GRADE_APPEARANCE } from '../../theme/gradeAppearance';
 import { layout } from '../../theme/layout';

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { countDaysBetween } from '../../domain/calendar';
 import { checkTypedAnswer } from '../../domain/cardResponse';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useScrollToEnd } from '../../hooks/useScrollToEnd';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { CardAttempt } from '../../store/cardAttempt';
 import { useToday } from '../../store/learnerStore';
 import type { ReviewStore } from '../../store/reviewStore';

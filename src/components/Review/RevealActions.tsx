@@ -1,7 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { checkTypedAnswer, type CardResponse } from '../../domain/cardResponse';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { CardAttempt } from '../../store/cardAttempt';
 import { AppText } from '../AppText';
 import type { ButtonProps } from '../Button';

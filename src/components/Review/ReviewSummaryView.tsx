@@ -1,13 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { FREE_CARDS_PER_DAY } from '../../domain/quota';
 import { summarizeReview } from '../../domain/reviewSummary';
 import { useHomeSummaryPrefetch } from '../../hooks/queries/useHomeSummary';
 import { useStreakDays } from '../../hooks/queries/useStreakDays';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeReviewEffort } from '../../i18n/descriptions';
 import { useQuota, useToday } from '../../store/learnerStore';
 import type { ReviewOptions, ReviewStore } from '../../store/reviewStore';

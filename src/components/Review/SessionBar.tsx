@@ -1,8 +1,8 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, useDeferredValue, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ReviewStore } from '../../store/reviewStore';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { InlineBanner } from '../InlineBanner';
 
 export function SaveFailureBanner({ onRetry }: { onRetry: () => void }): ReactElement {

@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ServerQuery } from '../../hooks/queries/useServerQuery';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../i18n/errorDescriptions';
 import { InlineBanner } from '../InlineBanner';
 import { OfflineBanner } from '../OfflineBanner';

@@ -5,8 +5,8 @@ import Info from 'lucide-react-native/icons/info';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../ListRow';
 import { SettingsSection } from './SettingsSection';
 

@@ -1,9 +1,9 @@
 import Languages from 'lucide-react-native/icons/languages';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { useSetting } from '../../hooks/useSetting';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { DeviceSettings } from '../../services/deviceSettings';
 import { OptionRow } from './OptionRow';
 import { SettingsSection } from './SettingsSection';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NICKNAME_LENGTH } from '../../domain/displayName';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateProfile } from '../../services/profile';
 import { useProfile } from '../../store/learnerStore';
 import { AppText } from '../AppText';

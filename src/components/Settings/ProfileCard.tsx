@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProfilePhotoUri } from '../../hooks/useProfilePhotoUri';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useAccount } from '../../store/authStore';
 import { useIsPremium, useProfile } from '../../store/learnerStore';
 import { layout } from '../../theme/layout';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useLearnerStore } from '../../store/learnerStore';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';

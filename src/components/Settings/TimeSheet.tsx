@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createClockTime, parseClockTime, type ClockTime } from '../../domain/clockTime';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { SegmentedControl } from '../SegmentedControl';

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { StudyOverview } from '../../services/statistics';
 import { LabeledBarChart } from '../Charts/LabeledBarChart';
 import { StatsCard } from './StatsCard';

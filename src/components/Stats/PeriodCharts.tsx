@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateAccuracy } from '../../domain/answerTotals';
 import { compareTotals, type Period } from '../../domain/period';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Statistics } from '../../services/statistics';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';

@@ -1,8 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { PeriodStatistics } from '../../services/statistics';
 import { layout } from '../../theme/layout';
 import { AppText } from '../AppText';

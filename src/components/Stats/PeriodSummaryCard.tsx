@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { LocalDate } from '../../domain/calendar';
 import type { Period } from '../../domain/period';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { isSameYear, type Formatters } from '../../i18n/formatters';
 import { describeTotals } from '../../i18n/statisticsDescriptions';
 import { useToday } from '../../store/learnerStore';

@@ -1,9 +1,9 @@
 import Sun from 'lucide-react-native/icons/sun';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { GoldenHour } from '../../domain/timeOfDay';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { StudyOverview } from '../../services/statistics';
 import { useIsPremium } from '../../store/learnerStore';
 import { layout } from '../../theme/layout';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   MIN_WEAKNESS_ANSWER_COUNT,
@@ -9,6 +8,7 @@ import {
   type SubjectWeakness,
 } from '../../domain/subjectWeakness';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { SUBJECT_ICONS } from '../../theme/subjectIcons';
 import { useAppTheme } from '../../theme/theme';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listEstimatedTargets } from '../../domain/planProgress';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { ExampleBadge, LockedPreview, PremiumBadge, UnlockButton } from '../LockedPreview';

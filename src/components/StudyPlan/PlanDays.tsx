@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LocalDate } from '../../domain/calendar';
 import type { SubjectId } from '../../domain/catalog';
 import { countTargetCards, listEstimatedTargets, sumPlanCounts } from '../../domain/planProgress';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ActivePlan } from '../../services/studyPlan';
 import { AppText } from '../AppText';
 import { SectionHeader } from '../SectionHeader';

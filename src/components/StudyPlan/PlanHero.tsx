@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { countDaysBetween } from '../../domain/calendar';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ActivePlan } from '../../services/studyPlan';
 import { useToday } from '../../store/learnerStore';
 import { layout } from '../../theme/layout';

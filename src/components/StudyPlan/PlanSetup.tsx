@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
 import type { ServerQuery } from '../../hooks/queries/useServerQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../i18n/errorDescriptions';
 import { generateStudyPlan } from '../../services/studyPlan';
 import { useProfile, useToday } from '../../store/learnerStore';

@@ -1,8 +1,8 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../i18n/errorDescriptions';
 import { stopStudyPlan } from '../../services/studyPlan';
 import { Button } from '../Button';

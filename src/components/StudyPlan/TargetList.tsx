@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SubjectId } from '../../domain/catalog';
 import {
@@ -8,6 +7,7 @@ import {
   countTargetCards,
   type TargetProgress,
 } from '../../domain/planProgress';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { SUBJECT_ICONS } from '../../theme/subjectIcons';
 import { AppText } from '../AppText';

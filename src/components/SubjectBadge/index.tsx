@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SubjectId } from '../../domain/catalog';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SUBJECT_ICONS } from '../../theme/subjectIcons';
 import { Badge } from '../Badge';
 

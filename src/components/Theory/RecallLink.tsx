@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRecallResult } from '../../hooks/queries/useRecallResult';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 

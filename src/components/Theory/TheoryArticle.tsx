@@ -1,8 +1,8 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Theory } from '../../domain/catalog';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { TheoryDetail } from '../../services/theories';
 import { layout } from '../../theme/layout';
 import { createStyleHook } from '../../theme/theme';

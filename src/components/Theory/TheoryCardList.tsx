@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTheoryCards } from '../../hooks/queries/useTheoryCards';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CardRow } from '../Library/CardRow';
 import { ListCard } from '../ListCard';
 import { PlaceholderList } from '../LoadingPlaceholder';

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { groupWeakCards, type WeakCard, type WeakCardGroup } from '../../domain/weakCards';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Divider } from '../Divider';

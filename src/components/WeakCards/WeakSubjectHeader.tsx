@@ -1,8 +1,8 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { WeakCardGroup } from '../../domain/weakCards';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { SUBJECT_ICONS } from '../../theme/subjectIcons';
 import { AppText } from '../AppText';

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import type { Services } from '../../services/services';
 import { showSnackbar } from '../../store/snackbarStore';
 import { useServices } from '../useServices';
+import { useTranslation } from '../useTranslation';
 
 /** Runs a use case that needs no network, and reports its failure in the snackbar. */
 export function useLocalMutation<Input = void, Result = void>(

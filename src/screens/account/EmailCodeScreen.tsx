@@ -1,6 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AccountSwitchDialog } from '../../components/Account/AccountSwitchDialog';
 import { EmailPrivacyNote } from '../../components/Account/EmailPrivacyNote';
@@ -13,6 +12,7 @@ import { StepLayout } from '../../components/Onboarding/StepLayout';
 import { useAccountMutation } from '../../hooks/queries/useAccountMutation';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSignInCompletion, type SignInOrigin } from '../../hooks/useSignInCompletion';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../i18n/errorDescriptions';
 import {
   requestEmailCode,

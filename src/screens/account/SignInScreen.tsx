@@ -1,6 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { AppleSignInButton } from '../../components/Account/AppleSignInButton';
 import { EmailPrivacyNote } from '../../components/Account/EmailPrivacyNote';
@@ -15,6 +14,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
 import { useSignInCompletion, type SignInOrigin } from '../../hooks/useSignInCompletion';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../i18n/errorDescriptions';
 import { requestEmailCode } from '../../services/account/signIn';
 import { useAccount } from '../../store/authStore';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ModePicker } from '../../components/Challenge/ModePicker';
@@ -13,6 +12,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { CHALLENGE_DIFFICULTIES, createDefaultSetup } from '../../domain/challenge';
 import { FREE_CHALLENGES_PER_DAY } from '../../domain/quota';
 import { useSetting } from '../../hooks/useSetting';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useProfile, useQuota } from '../../store/learnerStore';
 
 export function ChallengeSetupScreen(): ReactElement {

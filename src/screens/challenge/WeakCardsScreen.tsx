@@ -1,7 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { PlaceholderList } from '../../components/LoadingPlaceholder';
 import { QueryView } from '../../components/QueryView';
@@ -12,6 +11,7 @@ import type { WeakCard } from '../../domain/weakCards';
 import { useWeakCards } from '../../hooks/queries/useWeakCards';
 import { useOpenChallenge } from '../../hooks/useOpenChallenge';
 import { useStartReview } from '../../hooks/useStartReview';
+import { useTranslation } from '../../hooks/useTranslation';
 import { listDailyCardIds } from '../../services/reviewQueue';
 
 const PLACEHOLDER = (

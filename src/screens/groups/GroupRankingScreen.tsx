@@ -1,13 +1,13 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { InviteCodeCard } from '../../components/Groups/InviteCodeCard';
 import { RankingCard } from '../../components/Groups/RankingCard';
 import { RankingsQueryView } from '../../components/Groups/RankingsQueryView';
 import { IconButton } from '../../components/IconButton';
 import { AppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { useGroupOverview } from '../../hooks/queries/useGroupOverview';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function GroupRankingScreen({
   route,

@@ -1,12 +1,12 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GroupActionRow } from '../../components/Groups/GroupActionRow';
 import { OwnerSections } from '../../components/Groups/OwnerSections';
 import { RankingsQueryView } from '../../components/Groups/RankingsQueryView';
 import { ListCard } from '../../components/ListCard';
 import { AppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { useGroupOverview } from '../../hooks/queries/useGroupOverview';
+import { useTranslation } from '../../hooks/useTranslation';
 import { deleteGroup, leaveGroup, type Group } from '../../services/groups';
 
 function ExitActions({ group }: { group: Group }): ReactElement {

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { AddGroupSheet, type AddGroupMethod } from '../../components/Groups/AddGroupSheet';
 import { GroupList } from '../../components/Groups/GroupList';
@@ -11,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { LargeAppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { useGroupOverview } from '../../hooks/queries/useGroupOverview';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useIsPremium } from '../../store/learnerStore';
 
 function UnlockedGroupsView(): ReactElement {

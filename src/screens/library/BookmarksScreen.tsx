@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasPracticeCards, PracticeButton } from '../../components/Library/PracticeButton';
 import { SearchResultList } from '../../components/Library/SearchResultList';
 import { AppBar, ScreenContainer } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import { useLibrarySearch } from '../../hooks/queries/useLibrarySearch';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function BookmarksScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Plus from 'lucide-react-native/icons/plus';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
@@ -16,6 +15,7 @@ import { QueryView } from '../../components/QueryView';
 import { LargeAppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { SUBJECT_IDS } from '../../domain/catalog';
 import { useLibrarySummary } from '../../hooks/queries/useLibrarySummary';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 
 const PLACEHOLDER = (

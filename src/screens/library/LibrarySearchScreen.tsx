@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FilterChips } from '../../components/Library/FilterChips';
 import { hasPracticeCards, PracticeButton } from '../../components/Library/PracticeButton';
@@ -11,6 +10,7 @@ import { StateView } from '../../components/StateView';
 import type { SubjectId } from '../../domain/catalog';
 import type { CardFilter } from '../../domain/library';
 import { useLibrarySearch } from '../../hooks/queries/useLibrarySearch';
+import { useTranslation } from '../../hooks/useTranslation';
 
 type LibrarySearchScreenProps = StaticScreenProps<{
   subjectId?: SubjectId;

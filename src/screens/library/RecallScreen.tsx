@@ -1,6 +1,5 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { PlaceholderCard } from '../../components/LoadingPlaceholder';
 import { QueryView } from '../../components/QueryView';
@@ -9,6 +8,7 @@ import { RecallSummary } from '../../components/Recall/RecallSummary';
 import { AppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { RetiredTheoryView } from '../../components/Theory/RetiredTheoryView';
 import { useTheoryDetail } from '../../hooks/queries/useTheoryDetail';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface RecallStepProps {
   theoryIds: string[];

@@ -2,7 +2,6 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { xor } from 'es-toolkit/array';
 import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { ExpandableTheory } from '../../components/Library/ExpandableTheory';
 import { ListHeader } from '../../components/Library/ListHeader';
@@ -16,6 +15,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { StateView } from '../../components/StateView';
 import type { SubjectId } from '../../domain/catalog';
 import { useSubjectDetail } from '../../hooks/queries/useSubjectDetail';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const PLACEHOLDER = (
   <>

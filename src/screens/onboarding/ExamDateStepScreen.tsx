@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ExamDatePicker } from '../../components/ExamDatePicker';
 import { StepAppBar } from '../../components/Onboarding/StepAppBar';
 import { StepLayout } from '../../components/Onboarding/StepLayout';
 import type { LocalDate } from '../../domain/calendar';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { saveOnboardingChoice } from '../../services/onboarding';
 import { useProfile } from '../../store/learnerStore';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { StepAppBar } from '../../components/Onboarding/StepAppBar';
 import { StepLayout } from '../../components/Onboarding/StepLayout';
 import { SubjectPicker } from '../../components/SubjectPicker';
 import type { SubjectId } from '../../domain/catalog';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { completeOnboarding, saveOnboardingChoice } from '../../services/onboarding';
 import { useAccount } from '../../store/authStore';
 import { useProfile } from '../../store/learnerStore';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Artwork } from '../../components/Artwork';
@@ -14,6 +13,7 @@ import { Wordmark } from '../../components/Wordmark';
 import { useLastResetReason } from '../../hooks/queries/useLastResetReason';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSetting } from '../../hooks/useSetting';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 import { SIZES } from '../../theme/tokens';
 

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ImportPreview } from '../../components/OwnCards/ImportPreview';
 import { PasteForm } from '../../components/OwnCards/PasteForm';
@@ -8,6 +7,7 @@ import { SUBJECT_IDS, type SubjectId } from '../../domain/catalog';
 import type { OwnCard } from '../../domain/syncRecord';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ImportRequest, ImportRow } from '../../services/cardImport';
 import { createOwnCards } from '../../services/ownCards';
 import { showSnackbar } from '../../store/snackbarStore';

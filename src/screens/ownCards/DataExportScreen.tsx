@@ -3,7 +3,6 @@ import Share from 'lucide-react-native/icons/share';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/ListCard';
@@ -14,6 +13,7 @@ import { AppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { useExportCounts } from '../../hooks/queries/useExportCounts';
 import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useTranslation } from '../../hooks/useTranslation';
 import { shareExport, type ExportKind } from '../../services/dataExport';
 import { useAppTheme } from '../../theme/theme';
 

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PlaceholderCard } from '../../components/LoadingPlaceholder';
 import { NewCardEditor } from '../../components/OwnCards/NewCardEditor';
 import { StoredCardEditor } from '../../components/OwnCards/StoredCardEditor';
@@ -10,6 +9,7 @@ import { StateView } from '../../components/StateView';
 import { SUBJECT_IDS, type SubjectId } from '../../domain/catalog';
 import type { OwnCard } from '../../domain/syncRecord';
 import { useOwnCard } from '../../hooks/queries/useOwnCard';
+import { useTranslation } from '../../hooks/useTranslation';
 
 type OwnCardEditorScreenProps = StaticScreenProps<{
   /** Omit it to create a card. */

@@ -3,7 +3,6 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { hasPracticeCards, PracticeButton } from '../../components/Library/PracticeButton';
 import { SearchResultList } from '../../components/Library/SearchResultList';
@@ -13,6 +12,7 @@ import { AppBar, ScreenContainer } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import type { SubjectId } from '../../domain/catalog';
 import { useLibrarySearch } from '../../hooks/queries/useLibrarySearch';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function OwnCardsScreen({
   route,

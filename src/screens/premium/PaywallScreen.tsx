@@ -1,6 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Artwork } from '../../components/Artwork';
@@ -19,6 +18,7 @@ import { useCheckout } from '../../hooks/useCheckout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { trackEvent } from '../../services/analytics';
 import { layout } from '../../theme/layout';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import { AppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { ActivePlanView } from '../../components/StudyPlan/ActivePlanView';
@@ -7,6 +6,7 @@ import { LockedStudyPlan } from '../../components/StudyPlan/LockedStudyPlan';
 import { PLAN_PLACEHOLDER, PlanSetup } from '../../components/StudyPlan/PlanSetup';
 import { useActivePlan } from '../../hooks/queries/useActivePlan';
 import { useStudyPlan } from '../../hooks/queries/useStudyPlan';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useIsPremium } from '../../store/learnerStore';
 
 export function StudyPlanScreen(): ReactElement {

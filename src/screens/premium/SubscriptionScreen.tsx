@@ -2,7 +2,6 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { InlineBanner } from '../../components/InlineBanner';
@@ -17,6 +16,7 @@ import { useEntitlement } from '../../hooks/queries/useEntitlement';
 import { useCheckout } from '../../hooks/useCheckout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSetting } from '../../hooks/useSetting';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useAccount } from '../../store/authStore';
 import { useIsPremium } from '../../store/learnerStore';
 

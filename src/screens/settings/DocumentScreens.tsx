@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { AppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SurfaceCard } from '../../components/SurfaceCard';
+import { useTranslation } from '../../hooks/useTranslation';
 
 function DocumentScreen({ name }: { name: 'privacy' | 'terms' | 'content' }): ReactElement {
   const { t } = useTranslation();

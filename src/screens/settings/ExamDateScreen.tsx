@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ExamDatePicker } from '../../components/ExamDatePicker';
 import { AppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { useProfileSubmission } from '../../hooks/useProfileSubmission';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useProfile, useToday } from '../../store/learnerStore';
 
 export function ExamDateScreen(): ReactElement {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LicenseNotice } from '../../assets/licenses';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -9,6 +8,7 @@ import { PlaceholderList } from '../../components/LoadingPlaceholder';
 import { QueryView } from '../../components/QueryView';
 import { AppBar, ScreenContainer, ScreenList } from '../../components/Screen';
 import { useLicenseNotices } from '../../hooks/queries/useLicenseNotices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
 
 export function LicensesScreen(): ReactElement {

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { AppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { SubjectPicker } from '../../components/SubjectPicker';
 import { useProfileSubmission } from '../../hooks/useProfileSubmission';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useProfile } from '../../store/learnerStore';
 
 export function PreferredSubjectsScreen(): ReactElement {

@@ -1,6 +1,5 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -11,6 +10,7 @@ import { AppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { NicknameForm } from '../../components/Settings/NicknameForm';
 import { PhotoSection } from '../../components/Settings/PhotoSection';
 import { useProfilePhotoUri } from '../../hooks/useProfilePhotoUri';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useProfile } from '../../store/learnerStore';
 
 function NicknameSheet({ onClose }: { onClose: () => void }): ReactElement {

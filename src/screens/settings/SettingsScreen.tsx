@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccountSection } from '../../components/Account/AccountSection';
 import { LargeAppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { AboutSection } from '../../components/Settings/AboutSection';
@@ -9,6 +8,7 @@ import { ProfileCard } from '../../components/Settings/ProfileCard';
 import { SettingsHeading } from '../../components/Settings/SettingsSection';
 import { StudySection } from '../../components/Settings/StudySection';
 import { SubscriptionCard } from '../../components/Settings/SubscriptionCard';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardActionsButton } from '../../components/CardActions/CardActionsButton';
 import { CardHistory } from '../../components/CardDetail/CardHistory';
 import { CardOverview } from '../../components/CardDetail/CardOverview';
@@ -13,6 +12,7 @@ import { AppBar, ScreenContainer, ScreenScroll } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import { useCardDetail } from '../../hooks/queries/useCardDetail';
 import { useStartReview } from '../../hooks/useStartReview';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { CardDetail } from '../../services/cardDetail';
 
 const PLACEHOLDER = (

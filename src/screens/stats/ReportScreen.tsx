@@ -1,6 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { PlaceholderBlock, PlaceholderCard } from '../../components/LoadingPlaceholder';
@@ -15,6 +14,7 @@ import { useLocalMutation } from '../../hooks/queries/useLocalMutation';
 import { useWeeklyReport } from '../../hooks/queries/useWeeklyReport';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStartReview } from '../../hooks/useStartReview';
+import { useTranslation } from '../../hooks/useTranslation';
 import { buildReportContent } from '../../services/report/reportContent';
 import { shareReport } from '../../services/report/reportSharing';
 import type { WeeklyReport } from '../../services/report/weeklyReport';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -17,6 +16,7 @@ import { PERIOD_UNITS, type PeriodUnit } from '../../domain/period';
 import { useStatistics } from '../../hooks/queries/useStatistics';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStartReview } from '../../hooks/useStartReview';
+import { useTranslation } from '../../hooks/useTranslation';
 import { listDailyCardIds } from '../../services/reviewQueue';
 
 function EmptyStatsView(): ReactElement {
