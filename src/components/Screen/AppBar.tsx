@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { memo, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../hooks/useTranslation';
 import { layout } from '../../theme/layout';
@@ -34,7 +34,12 @@ function BarTitle({ title }: { title: string }): ReactElement {
 }
 
 /** The header of a pushed screen. */
-export function AppBar({ title, onClose, trailing, children }: AppBarProps): ReactElement {
+export const AppBar = memo(function AppBarView({
+  title,
+  onClose,
+  trailing,
+  children,
+}: AppBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -48,7 +53,7 @@ export function AppBar({ title, onClose, trailing, children }: AppBarProps): Rea
       <View style={styles.trailing}>{trailing}</View>
     </View>
   );
-}
+});
 
 /** The header of a tab. Its large title collapses once the content scrolls. */
 export function LargeAppBar({

@@ -1,9 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { searchLibrary, type SearchRequest, type SearchResult } from '../../services/librarySearch';
-import { useLocalQuery } from './useLocalQuery';
+import { useLocalQuery, useLocalQueryOptions } from './useLocalQuery';
+import { usePrefetch } from './usePrefetch';
 
 const PAGE_SIZE = 50;
+// A rare word, so that every search text is read to its end.
+const WARM_UP_REQUEST: SearchRequest = { query: 'quiz', filter: 'all', cardLimit: PAGE_SIZE };
 
 export interface LibrarySearch {
   resultQuery: UseQueryResult<SearchResult>;
@@ -29,4 +32,13 @@ export function useLibrarySearch(request: Omit<SearchRequest, 'cardLimit'>): Lib
     }
   }, [loadedCount, cardLimit]);
   return { resultQuery, loadNextPage };
+}
+
+/** Loads the search texts into SQLite's page cache before the first keystroke. */
+export function useSearchWarmUp(): void {
+  usePrefetch(
+    useLocalQueryOptions(['searchWarmUp'], (services, language) =>
+      searchLibrary(services, WARM_UP_REQUEST, language),
+    ),
+  );
 }

@@ -9,7 +9,7 @@ import { AppBar, ScreenContainer } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import type { SubjectId } from '../../domain/catalog';
 import type { CardFilter } from '../../domain/library';
-import { useLibrarySearch } from '../../hooks/queries/useLibrarySearch';
+import { useLibrarySearch, useSearchWarmUp } from '../../hooks/queries/useLibrarySearch';
 import { useTranslation } from '../../hooks/useTranslation';
 
 type LibrarySearchScreenProps = StaticScreenProps<{
@@ -24,6 +24,7 @@ export function LibrarySearchScreen({ route }: LibrarySearchScreenProps): ReactE
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(initialFilter ?? 'all');
   const search = useLibrarySearch({ query, filter, subjectId });
+  useSearchWarmUp();
   const result = search.resultQuery.data;
   const emptyText =
     query.trim() === ''
